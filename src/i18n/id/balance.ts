@@ -1,0 +1,3 @@
+import type {balance as english} from '../en/balance';
+
+export const balance: typeof english = {};

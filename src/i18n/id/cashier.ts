@@ -1,0 +1,3 @@
+import type {cashier as english} from '../en/cashier';
+
+export const cashier: typeof english = {};
