@@ -6,6 +6,7 @@ import {cards} from './cards';
 import {cashier} from './cashier';
 import {common} from './common';
 import {dashboard} from './dashboard';
+import {documents} from './documents';
 import {errors} from './errors';
 import {history} from './history';
 import {payment} from './payment';
@@ -29,6 +30,7 @@ export const en = {
   cashier,
   common,
   dashboard,
+  documents,
   errors,
   history,
   payment,
