@@ -1,6 +1,6 @@
 import {Mutex} from 'async-mutex';
-import {StorageError, type StorageFailure} from '../models/errors';
 import type {Sqlite, SqliteConnection, SqlRow, SqlValue} from '../platform/types';
+import {convertToStorageError} from '../utils/convertToStorageError';
 
 /** A database or an open transaction. `Row` is the caller's description of the selected columns. */
 export interface Queryable {
@@ -27,19 +27,6 @@ const CONNECTION_PRAGMAS = [
   // Android 12 and earlier give SQLite no writable temporary directory.
   'PRAGMA temp_store = MEMORY',
 ];
-
-/** The native driver reports message text only, without a result code. */
-const FAILURE_PATTERNS: [RegExp, StorageFailure][] = [
-  [/database or disk is full/, 'diskFull'],
-  [/file is not a database|malformed/, 'corrupt'],
-  [/constraint failed/, 'constraint'],
-];
-
-function convertToStorageError(error: unknown): StorageError {
-  const message = String(error);
-  const failure = FAILURE_PATTERNS.find(([pattern]) => pattern.test(message))?.[1] ?? 'io';
-  return new StorageError(failure, error);
-}
 
 function createQueryable(execute: Execute): Queryable {
   return {

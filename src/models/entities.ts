@@ -99,3 +99,6 @@ export interface Page<Item, Cursor> {
   items: Item[];
   nextCursor: Cursor | null;
 }
+
+/** A product or a student with history is deactivated instead of deleted. */
+export type RemovalOutcome = 'deleted' | 'deactivated';

@@ -1,6 +1,6 @@
+import {CARD_PREFIX} from '../models/cards';
 import type {Crypto} from './types';
 
-const CARD_PREFIX = 'KP1.';
 const CARD_ALGORITHM = 'aes-256-gcm';
 const NONCE_BYTE_COUNT = 12;
 const TAG_BYTE_COUNT = 16;

@@ -1,1 +1,32 @@
-export const errors = {};
+export const errors = {
+  storage: {
+    diskFull: 'Device storage is full, so nothing was recorded. Free some space and try again.',
+    corrupt: 'The data on this device is damaged, so nothing was recorded. Restore a backup.',
+    constraint: 'This change conflicts with the saved data, so nothing was recorded.',
+    io: 'Device storage could not be read or written, so nothing was recorded. Try again.',
+  },
+  notFound: {
+    product: 'Product not found',
+    student: 'Student not found',
+    sale: 'Transaction not found',
+  },
+  wrongPassword_one: 'Wrong password. {{count}} try left.',
+  wrongPassword_other: 'Wrong password. {{count}} tries left.',
+  lockedOut_one: 'Too many wrong tries. Try again in {{count}} second.',
+  lockedOut_other: 'Too many wrong tries. Try again in {{count}} seconds.',
+  duplicateBarcode: 'This barcode already belongs to {{productName}}',
+  duplicateStudentNo: 'This student number already belongs to {{studentName}}',
+  insufficientStock: 'Only {{stock, number}} in stock',
+  productInactive: '{{productName}} is no longer for sale',
+  productDeleted: 'A product in the cart has been deleted',
+  totalChanged:
+    'A price changed, so the total is now {{total, rupiah}} instead of {{expectedTotal, rupiah}}. Nothing was recorded.',
+  insufficientCash: 'Short by {{shortfall, rupiah}}',
+  changeLimit: 'Change can be at most {{maxChange, rupiah}}. Check the amount received.',
+  insufficientBalance: 'Insufficient balance',
+  inactiveStudent: '{{studentName}} is inactive',
+  foreignCard: 'Card not from this school',
+  replacedCard: 'Card replaced',
+  unknownCard: 'Card does not match any student',
+  unknown: 'Something went wrong. Try again.',
+};

@@ -1,3 +1,27 @@
 import type {validation as english} from '../en/validation';
 
-export const validation: typeof english = {};
+export const validation: typeof english = {
+  nameRequired: 'Nama wajib diisi',
+  nameTooLong: 'Nama maksimal {{maxNameLength}} karakter',
+  schoolNameLength: 'Nama pondok harus {{minSchoolNameLength}} sampai {{maxNameLength}} karakter',
+  classNameTooLong: 'Kelas maksimal {{maxClassNameLength}} karakter',
+  noteTooLong: 'Catatan maksimal {{maxNoteLength}} karakter',
+  reasonRequired: 'Alasan koreksi wajib diisi',
+  barcodeTooLong: 'Barcode maksimal {{maxBarcodeLength}} karakter',
+  studentNoRequired: 'NIS wajib diisi',
+  studentNoTooLong: 'NIS maksimal {{maxStudentNoLength}} karakter',
+  passwordRequired: 'Password wajib diisi',
+  passwordTooShort: 'Password minimal {{minPasswordLength}} karakter',
+  passwordMismatch: 'Kedua password tidak sama',
+  amountRequired: 'Nominal wajib diisi',
+  amountFormat: 'Isi rupiah bulat tanpa desimal, misalnya 12.500',
+  numberRequired: 'Angka wajib diisi',
+  numberFormat: 'Isi angka bulat tanpa desimal, misalnya 12',
+  priceRange: 'Harga harus antara {{minPrice, rupiah}} dan {{maxPrice, rupiah}}',
+  quantityRange: 'Jumlah harus antara {{minQuantity, number}} dan {{maxQuantity, number}}',
+  thresholdRange: 'Batas stok harus antara 0 dan {{maxQuantity, number}}',
+  topUpRange: 'Isi saldo harus antara {{minTopUp, rupiah}} dan {{maxTopUp, rupiah}}',
+  adjustmentRange: 'Koreksi harus antara {{minAdjustment, rupiah}} dan {{maxAdjustment, rupiah}}',
+  cartEmpty: 'Keranjang masih kosong. Tambahkan produk dulu.',
+  invalid: 'Isian ini tidak valid',
+};

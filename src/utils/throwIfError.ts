@@ -1,0 +1,5 @@
+export function throwIfError(error: Error | null | undefined): void {
+  if (error) {
+    throw error;
+  }
+}
