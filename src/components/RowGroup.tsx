@@ -1,0 +1,24 @@
+import {Children, Fragment, isValidElement, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {SPACING} from '../theme/metrics';
+import {Card} from './Card';
+import {Divider} from './Divider';
+
+/** A card of rows with dividers between them. */
+export function RowGroup({children}: {children: ReactNode}): ReactElement {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <Card style={styles.group}>
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {paddingVertical: SPACING.xs, paddingHorizontal: SPACING.lg, gap: 0},
+});
