@@ -1,4 +1,10 @@
 export const documents = {
+  printOrShare: 'Print / Share',
+  errors: {
+    diskFull: 'Device storage is full. Free some space and try again.',
+    other: 'The PDF could not be prepared. Try again.',
+    share: 'The share menu could not be opened. Try again.',
+  },
   receipt: {
     title: 'Receipt {{receiptNo}}',
     fileName: 'receipt',

@@ -1,1 +1,13 @@
-export const receipt = {};
+export const receipt = {
+  title: 'Receipt',
+  paymentReceived: 'Payment received',
+  change: 'Change',
+  balanceAfter: 'Remaining balance',
+  newSale: 'New sale',
+  receiptNo: 'Receipt no.',
+  time: 'Time',
+  tendered: 'Cash received',
+  student: 'Student',
+  preview: 'Receipt preview',
+  failedTitle: 'The sale is saved, but its receipt cannot be shown',
+};

@@ -1,6 +1,12 @@
 import type {documents as english} from '../en/documents';
 
 export const documents: typeof english = {
+  printOrShare: 'Cetak / Bagikan',
+  errors: {
+    diskFull: 'Penyimpanan perangkat penuh. Kosongkan sebagian, lalu coba lagi.',
+    other: 'PDF gagal disiapkan. Silakan coba lagi.',
+    share: 'Menu bagikan gagal dibuka. Silakan coba lagi.',
+  },
   receipt: {
     title: 'Struk {{receiptNo}}',
     fileName: 'struk',
