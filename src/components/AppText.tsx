@@ -4,14 +4,20 @@ import {useThemeTokens} from '../context/ThemeContext';
 import {FIXED_COLORS, type Palette, type Tone} from '../theme/colors';
 import {MAX_FONT_SCALE, TYPE_SCALE, type TextVariant} from '../theme/typography';
 
-/** `neutral` is secondary text; `onFill` is white, for the header and filled buttons. */
-export type TextColor = Tone | 'text' | 'onFill';
+/** `neutral` is secondary text. In both themes, `onFill` is white and `brand` is indigo. */
+export type TextColor = Tone | 'text' | 'onFill' | 'brand';
 
 export function getTextColor(colors: Palette, color: TextColor): string {
-  if (color === 'onFill') {
-    return FIXED_COLORS.onFill;
+  switch (color) {
+    case 'onFill':
+      return FIXED_COLORS.onFill;
+    case 'brand':
+      return FIXED_COLORS.primaryFill;
+    case 'text':
+      return colors.text;
+    default:
+      return colors.tones[color].text;
   }
-  return color === 'text' ? colors.text : colors.tones[color].text;
 }
 
 export interface AppTextProps extends TextProps {

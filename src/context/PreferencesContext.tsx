@@ -7,7 +7,7 @@ import {PresentationProvider} from './PresentationProvider';
 
 interface PreferencesValue {
   preferences: Preferences;
-  /** Stores the changes, then applies them. */
+  /** Applies the changes at once, and rejects when they could not be stored. */
   updatePreferences: (changes: Partial<Preferences>) => Promise<void>;
 }
 
@@ -33,8 +33,8 @@ export function PreferencesProvider({
       preferences,
       async updatePreferences(changes) {
         const nextPreferences = {...preferences, ...changes};
-        await savePreferences(deviceDb, nextPreferences);
         setPreferences(nextPreferences);
+        await savePreferences(deviceDb, nextPreferences);
       },
     }),
     [deviceDb, preferences],

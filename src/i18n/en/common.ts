@@ -1,4 +1,5 @@
 export const common = {
+  appName: 'Sangu',
   tabs: {
     dashboard: 'Dashboard',
     cashier: 'Cashier',
@@ -41,6 +42,7 @@ export const common = {
   discardMessage: 'What you entered has not been saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
+  preferenceNotSaved: 'This choice could not be stored. It lasts until the app is closed.',
   removeImage: 'Remove picture',
   imageFailed: 'That picture could not be read. Choose another one.',
 };

@@ -1,1 +1,46 @@
-export const settings = {};
+export const settings = {
+  saved: 'Settings saved',
+  school: 'School',
+  profile: 'School name and logo',
+  display: 'Display',
+  language: 'Language',
+  deviceLanguage: 'Device',
+  theme: 'Theme',
+  themes: {
+    system: 'System',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  data: 'Data',
+  backup: 'Backup',
+  backupSubtitle: 'Save all data to one file',
+  restore: 'Restore',
+  restoreSubtitle: 'Replace the data with a backup file',
+  security: 'Security',
+  changePassword: 'Change password',
+  currentPassword: 'Current password',
+  newPassword: 'New password',
+  passwordChanged: 'Password changed',
+  lockNow: 'Lock now',
+  lockNowSubtitle: 'Before you hand the device to a cashier',
+  cardKey: {
+    title: 'Regenerate card key',
+    explanation:
+      "Do this only if a backup file reached the wrong hands. For one lost card, use Replace lost card on the student's page.",
+    warningTitle: 'All existing cards stop working',
+    warningMessage: 'Every student will need a new card. Balances do not change.',
+    confirm: 'Regenerate key',
+    doneTitle: 'The card key is new',
+    doneMessage:
+      'Print a new card for every student. Then make a backup: earlier backups hold the old key.',
+    printAll: 'Print all cards',
+    later: 'Later',
+  },
+  about: 'About',
+  version: 'Version {{version}}',
+  privacyTitle: 'Data stays on this device',
+  privacyMessage:
+    'There is no account and no server. Without a backup, lost data cannot be recovered.',
+  balanceTitle: 'Balances are internal to the canteen',
+  balanceMessage: 'They are not electronic money, and are not linked to a bank, a wallet or QRIS.',
+};

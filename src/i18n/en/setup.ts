@@ -1,1 +1,24 @@
-export const setup = {};
+export const setup = {
+  tagline: 'The canteen cashier that works without internet',
+  step: 'Step {{stepNumber}} of {{stepCount}}',
+  continue: 'Continue',
+  finish: 'Start using Sangu',
+  schoolTitle: 'Your school',
+  schoolName: 'School name',
+  addLogo: 'Add logo',
+  changeLogo: 'Change logo',
+  logoHint: 'Optional. Printed on cards and receipts.',
+  restoreTitle: 'Moving to a new phone?',
+  restoreSubtitle: 'Restore from a backup file',
+  passwordTitle: 'Admin password',
+  password: 'Password',
+  passwordHint:
+    'At least {{minPasswordLength}} characters. It protects balances, prices and reports.',
+  confirmation: 'Repeat password',
+  recoveryTitle: 'This password cannot be recovered',
+  recoveryMessage: 'Write it down and keep it somewhere safe.',
+  thresholdTitle: 'Low-stock warning',
+  thresholdExplanation: 'The Dashboard lists a product when its stock is at or below this number.',
+  threshold: 'Low-stock threshold',
+  thresholdHint: 'Each product can also have its own threshold.',
+};

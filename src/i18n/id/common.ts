@@ -1,6 +1,7 @@
 import type {common as english} from '../en/common';
 
 export const common: typeof english = {
+  appName: 'Sangu',
   tabs: {
     dashboard: 'Beranda',
     cashier: 'Kasir',
@@ -43,6 +44,7 @@ export const common: typeof english = {
   discardMessage: 'Isian Anda belum disimpan.',
   discard: 'Buang',
   keepEditing: 'Lanjut mengisi',
+  preferenceNotSaved: 'Pilihan ini gagal disimpan dan hanya berlaku sampai aplikasi ditutup.',
   removeImage: 'Hapus gambar',
   imageFailed: 'Gambar itu tidak dapat dibaca. Pilih gambar lain.',
 };
