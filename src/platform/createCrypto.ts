@@ -59,13 +59,12 @@ export function createCrypto<Bytes extends ByteBuffer<Bytes>>(
   }
 
   async function decryptCard(payload: string, keyHex: string): Promise<string | null> {
-    const encoded = payload.slice(CARD_PREFIX.length);
-    // The base64url decoder skips invalid characters, so the alphabet is checked first.
-    if (!payload.startsWith(CARD_PREFIX) || !/^[\w-]+$/.test(encoded)) {
-      return null;
-    }
     try {
-      const bytes = Buffer.from(encoded, 'base64url');
+      const bytes = Buffer.from(payload.slice(CARD_PREFIX.length), 'base64url');
+      // The decoder ignores invalid characters and the last character's unused bits.
+      if (CARD_PREFIX + bytes.toString('base64url') !== payload) {
+        return null;
+      }
       // The native cipher accepts truncated tags, which would weaken authentication.
       if (bytes.length <= NONCE_BYTE_COUNT + TAG_BYTE_COUNT) {
         return null;

@@ -6,8 +6,17 @@ import {parseISO} from 'date-fns/parseISO';
 import type {Language} from '../models/preferences';
 import {getDay} from './calendar';
 
+/** date-fns abbreviates Agustus as `Agt`, while Indonesian phones and apps show `Agu`. */
+const indonesianDateLocale: typeof id = {
+  ...id,
+  localize: {
+    ...id.localize,
+    month: (month, options) => id.localize.month(month, options).replace('Agt', 'Agu'),
+  },
+};
+
 const CONVENTIONS = {
-  id: {groupSeparator: '.', timeSeparator: '.', dateLocale: id},
+  id: {groupSeparator: '.', timeSeparator: '.', dateLocale: indonesianDateLocale},
   en: {groupSeparator: ',', timeSeparator: ':', dateLocale: enGB},
 };
 

@@ -1,0 +1,104 @@
+import {createTestContext} from '../../test/helpers/createTestContext';
+import {
+  createTestProduct,
+  createTestSale,
+  createTestSchool,
+  createTestStudent,
+} from '../../test/helpers/factories';
+import {listLedgerEntries, topUpBalance} from './balanceService';
+import {getDashboardSummary} from './dashboardService';
+import {getFilterTotals, getSaleDetail, listSales} from './historyService';
+import {deleteOrDeactivateProduct} from './productService';
+import {getProductRanking} from './rankingService';
+import {getDailyReport, getMonthlyReport} from './reportService';
+import {listStockMovements} from './stockService';
+import {deleteOrDeactivateStudent} from './studentService';
+
+/** The tables that grow with every day of use. */
+const HISTORY_TABLE_SCAN_PATTERN =
+  /^SCAN (Sale|SaleItem|StockMovement|BalanceEntry|HourlySales|Daily\w+)\b/;
+const DAY = '2027-01-10';
+const FILTERS = [
+  {range: null, method: null, receiptPrefix: ''},
+  {range: {firstDay: '2027-01-01', lastDay: DAY}, method: 'balance', receiptPrefix: '2027'},
+  {range: null, method: null, receiptPrefix: '20270110-00'},
+  {range: null, method: 'cash', receiptPrefix: '20270110-00'},
+];
+
+let context;
+let product;
+let student;
+let sale;
+
+beforeEach(async () => {
+  context = await createTestContext();
+  await createTestSchool(context);
+  product = await createTestProduct(context, {stock: 9});
+  student = await createTestStudent(context, {balance: 20_000});
+  sale = await createTestSale(context, {items: [{product}], student});
+});
+
+/** Returns the query plan steps of every statement that `operation` runs. */
+async function listPlanSteps(operation) {
+  const steps = [];
+  const wrapQueryable = queryable => {
+    const wrapMethod = method => async (sql, parameters) => {
+      const plan = await queryable.all(`EXPLAIN QUERY PLAN ${sql}`, parameters);
+      steps.push(...plan.map(step => step.detail));
+      return queryable[method](sql, parameters);
+    };
+    return {run: wrapMethod('run'), get: wrapMethod('get'), all: wrapMethod('all')};
+  };
+  const transaction = callback => context.db.transaction(tx => callback(wrapQueryable(tx)));
+  await operation({...context, db: {...wrapQueryable(context.db), transaction}});
+  expect(steps).not.toEqual([]);
+  return steps;
+}
+
+const PAGED_READS = {
+  'the ledger': ({db}) => listLedgerEntries(db, student.id, 9),
+  'the stock history': ({db}) => listStockMovements(db, product.id, 9),
+  'the sale list': ({db}) =>
+    Promise.all(FILTERS.map(filter => listSales(db, filter, {day: DAY, sequence: 9}))),
+};
+
+const OPERATIONS = {
+  ...PAGED_READS,
+  'the dashboard': ({db}) => getDashboardSummary(db, DAY),
+  'the ranking': ({db}) => getProductRanking(db, DAY),
+  'the daily report': ({db}) => getDailyReport(db, DAY),
+  'the monthly report': ({db}) => getMonthlyReport(db, '2027-01'),
+  'the filter totals': ({db}) => Promise.all(FILTERS.map(filter => getFilterTotals(db, filter))),
+  'a sale detail': ({db}) => getSaleDetail(db, sale.id),
+  'a sale': async traced => {
+    // The plan of an INSERT into Sale lists a scan of child tables, which SQLite runs only while a
+    // foreign key violation is outstanding. This leaves the steps that every sale runs.
+    await context.db.run('PRAGMA foreign_keys = OFF');
+    await createTestSale(traced, {items: [{product}], student});
+  },
+  'a top-up': traced => topUpBalance(traced, {studentId: student.id, amount: 1_000, note: null}),
+  'a product deletion': async traced =>
+    deleteOrDeactivateProduct(traced, (await createTestProduct(context)).id),
+  'a student deletion': async traced =>
+    deleteOrDeactivateStudent(traced, (await createTestStudent(context)).id),
+};
+
+it.each(Object.entries(OPERATIONS))('scans no history table for %s', async (_, operation) => {
+  const steps = await listPlanSteps(operation);
+
+  expect(steps.filter(step => HISTORY_TABLE_SCAN_PATTERN.test(step))).toEqual([]);
+});
+
+it.each(Object.entries(PAGED_READS))('reads %s in index order', async (_, operation) => {
+  const steps = await listPlanSteps(operation);
+
+  expect(steps.filter(step => step.includes('TEMP B-TREE'))).toEqual([]);
+});
+
+it('bounds every read of the sale list by day and cursor', async () => {
+  const steps = await listPlanSteps(PAGED_READS['the sale list']);
+
+  expect(steps.filter(step => step.startsWith('SEARCH Sale '))).toEqual(
+    FILTERS.map(() => expect.stringContaining('day>? AND (day,sequence)<(?,?)')),
+  );
+});
