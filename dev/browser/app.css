@@ -1,0 +1,61 @@
+@font-face {
+  font-family: PlusJakartaSans-Medium;
+  src: url('../../src/assets/fonts/PlusJakartaSans-Medium.ttf');
+}
+
+@font-face {
+  font-family: PlusJakartaSans-SemiBold;
+  src: url('../../src/assets/fonts/PlusJakartaSans-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: PlusJakartaSans-Bold;
+  src: url('../../src/assets/fonts/PlusJakartaSans-Bold.ttf');
+}
+
+@font-face {
+  font-family: PlusJakartaSans-ExtraBold;
+  src: url('../../src/assets/fonts/PlusJakartaSans-ExtraBold.ttf');
+}
+
+@font-face {
+  font-family: Ionicons;
+  src: url('../../node_modules/@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* A phone draws neither a focus outline nor a scroll bar that takes up width. */
+#root :is(input, textarea) {
+  outline: none;
+}
+
+#root * {
+  scrollbar-width: none;
+}
+
+/* A page cannot set env(safe-area-inset-*), so this overrides the element that measures them. */
+.with-insets [style*='safe-area-inset-top'] {
+  padding: 24px 0 16px !important;
+}
+
+.notice {
+  margin: auto;
+  padding: 32px;
+  color: #475569;
+  font:
+    16px/1.5 system-ui,
+    sans-serif;
+  text-align: center;
+}
