@@ -1,7 +1,16 @@
 const modulePathIgnorePatterns = ['<rootDir>/.data/', '<rootDir>/android/', '<rootDir>/ios/'];
 
+/** These packages ship ES modules, JSX or TypeScript, which Metro would compile. */
+const UNCOMPILED_PACKAGE_PREFIXES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+];
+
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
     {
       displayName: 'node',
@@ -14,6 +23,10 @@ module.exports = {
       preset: '@react-native/jest-preset',
       testMatch: ['**/*.test.tsx'],
       modulePathIgnorePatterns,
+      resolver: '<rootDir>/test/jest/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/jest/setupScreenTests.js'],
+      transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGE_PREFIXES.join('|')})`],
     },
   ],
 };

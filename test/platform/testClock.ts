@@ -1,6 +1,6 @@
 import type {Clock} from '../../src/platform/types';
 
-const DEFAULT_TIMESTAMP = '2027-01-10T09:41:07+07:00';
+export const TEST_TIMESTAMP = '2027-01-10T09:41:07+07:00';
 
 /** A clock that moves only when it is told to. */
 export interface TestClock extends Clock {
@@ -19,7 +19,7 @@ function parseUtcOffsetMinutes(timestamp: string): number {
   return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
 }
 
-export function createTestClock(initialTimestamp = DEFAULT_TIMESTAMP): TestClock {
+export function createTestClock(initialTimestamp = TEST_TIMESTAMP): TestClock {
   let utcOffsetMinutes = parseUtcOffsetMinutes(initialTimestamp);
   let wallTime = Date.parse(initialTimestamp);
   let monotonicTime = 0;

@@ -1,0 +1,16 @@
+const {configure} = require('@testing-library/react-native');
+const {setUpTests} = require('react-native-reanimated');
+
+// SafeAreaProvider renders nothing until it has metrics, which only a device reports.
+jest.mock('react-native-safe-area-context', () => ({
+  ...jest.requireActual('react-native-safe-area-context'),
+  initialWindowMetrics: {
+    frame: {x: 0, y: 0, width: 360, height: 800},
+    insets: {top: 24, right: 0, bottom: 16, left: 0},
+  },
+}));
+
+setUpTests();
+
+// Screens wait for real SQLite and real password hashing.
+configure({asyncUtilTimeout: 15_000});

@@ -1,0 +1,44 @@
+import type {Page} from '@playwright/test';
+import {mkdir, writeFile} from 'node:fs/promises';
+import {join} from 'node:path';
+import {PROJECT_DIRECTORY} from '../../../dev/dataPaths';
+import {waitForStandIns} from '../../e2e/support/appDriver';
+import {test as base} from '../../e2e/support/fixtures';
+
+const SETTLE_INTERVAL_MILLISECONDS = 200;
+/** A loading state can animate without end. */
+const MAX_ATTEMPT_COUNT = 6;
+
+/** Repeats until two screenshots are equal, which lets queries, images and animations finish. */
+async function takeSettledScreenshot(page: Page): Promise<Buffer> {
+  let previousImage: Buffer = Buffer.alloc(0);
+  for (let attempt = 1; ; attempt++) {
+    await waitForStandIns(page);
+    await page.waitForTimeout(SETTLE_INTERVAL_MILLISECONDS);
+    const image = await page.screenshot();
+    if (image.equals(previousImage) || attempt === MAX_ATTEMPT_COUNT) {
+      return image;
+    }
+    previousImage = image;
+  }
+}
+
+interface Fixtures {
+  /** Writes `screenshots/<variant>/<name>.png`. `targetPage` is for a second install. */
+  capture: (name: string, targetPage?: Page) => Promise<void>;
+}
+
+export const test = base.extend<Fixtures>({
+  async capture({page}, use, testInfo) {
+    const outputDirectory = join(PROJECT_DIRECTORY, 'screenshots', testInfo.project.name);
+    await mkdir(outputDirectory, {recursive: true});
+    await use(async (name, targetPage = page) => {
+      await writeFile(
+        join(outputDirectory, `${name}.png`),
+        await takeSettledScreenshot(targetPage),
+      );
+    });
+  },
+});
+
+export {expect} from '@playwright/test';
