@@ -1,0 +1,70 @@
+import {readFileSync, writeFileSync} from 'node:fs';
+import fc from 'fast-check';
+import {
+  createSchoolInstall,
+  dumpData,
+  exportBackup,
+} from '../../../test/helpers/backup/testInstall';
+import {InvalidBackupError} from './errors';
+import {readInactiveDirectory} from './inactiveData';
+import {stageBackup} from './stageBackup';
+
+const IS_LONG_RUN = Boolean(process.env.SANGU_LONG_RUN);
+const SAMPLE_SIZE = 120;
+const TIMEOUT_MILLISECONDS = 3_600_000;
+
+let platform;
+let archivePath;
+let archive;
+let expectedData;
+
+beforeEach(async () => {
+  const install = await createSchoolInstall();
+  platform = install.platform;
+  archivePath = (await exportBackup(install)).path;
+  archive = readFileSync(archivePath);
+  expectedData = await dumpData(install.context);
+});
+
+/** Every offset in the long run, and a seeded sample otherwise. */
+function listOffsets() {
+  const offsets = [...archive.keys()];
+  const options = {seed: 1, numRuns: SAMPLE_SIZE, unbiased: true};
+  return IS_LONG_RUN ? offsets : fc.sample(fc.constantFrom(...offsets), options);
+}
+
+async function expectRefusalOrIdenticalData(bytes) {
+  writeFileSync(archivePath, bytes);
+  const result = await stageBackup(platform, archivePath).catch(error => error);
+  if (result instanceof Error) {
+    expect(result).toBeInstanceOf(InvalidBackupError);
+    return;
+  }
+  const {dataDirectory, stagingDirectory} = result;
+  const readData = db => dumpData({db, dataDirectory});
+  expect(await readInactiveDirectory(platform, dataDirectory, readData)).toEqual(expectedData);
+  await platform.files.deletePath(stagingDirectory);
+}
+
+it(
+  'refuses an archive with one altered byte, or yields identical data',
+  async () => {
+    for (const offset of listOffsets()) {
+      const bytes = Buffer.from(archive);
+      bytes[offset] ^= 1 + (offset % 255);
+
+      await expectRefusalOrIdenticalData(bytes);
+    }
+  },
+  TIMEOUT_MILLISECONDS,
+);
+
+it(
+  'refuses a truncated archive, or yields identical data',
+  async () => {
+    for (const byteCount of listOffsets()) {
+      await expectRefusalOrIdenticalData(archive.subarray(0, byteCount));
+    }
+  },
+  TIMEOUT_MILLISECONDS,
+);
