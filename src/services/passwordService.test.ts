@@ -2,9 +2,9 @@ import {pbkdf2Sync} from 'node:crypto';
 import {DEMO_PASSWORD, OTHER_PASSWORD} from '../../dev/demoPassword';
 import {createTestContext} from '../../test/helpers/createTestContext';
 import {createTestSchool} from '../../test/helpers/factories';
-import {openTestDeviceDb} from '../../test/helpers/openTestDeviceDb';
 import {InvalidInputError, LockedOutError, WrongPasswordError} from '../models/errors';
 import {changePassword, createPasswordGuard, getPasswordCredentials} from './passwordService';
+import {openDeviceDb} from './storage/deviceDb';
 
 let context;
 let dependencies;
@@ -15,7 +15,7 @@ beforeEach(async () => {
   context = await createTestContext();
   await createTestSchool(context);
   credentials = await getPasswordCredentials(context.db);
-  dependencies = {...context, deviceDb: await openTestDeviceDb(context)};
+  dependencies = {...context, deviceDb: await openDeviceDb(context)};
   guard = createPasswordGuard(dependencies);
 });
 
