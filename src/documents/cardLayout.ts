@@ -1,6 +1,6 @@
 /** The face of a student card, in millimetres. The PDF and the on-screen preview both draw it. */
+import type {TFunction} from 'i18next';
 import type {Student} from '../models/entities';
-import type {DocumentContext} from './pdfDocument';
 import {PRINT_COLORS} from './printColors';
 import {fitText, measureText, positionBlock, type TextBlock, type TextLine} from './textLayout';
 
@@ -22,7 +22,6 @@ const COLUMN_GAP = 4;
 const ROW_GAP = 1.2;
 
 export type CardHolder = Pick<Student, 'name' | 'studentNo' | 'className'>;
-type CardContext = Pick<DocumentContext, 'schoolName' | 'logoDataUri' | 't'>;
 
 interface Field {
   label: string;
@@ -36,8 +35,11 @@ function positionLabel(text: string, x: number, top: number, color: string): Tex
   return {text, x, y: top + LABEL_FONT_SIZE, fontSize: LABEL_FONT_SIZE, color, isBold: true};
 }
 
-export function layOutCardHeader({schoolName, logoDataUri, t}: CardContext): TextLine[] {
-  const x = logoDataUri === null ? MARGIN : CARD_LOGO_TILE.x + CARD_LOGO_TILE.width + 2.2;
+export function layOutCardHeader(
+  {schoolName, hasLogo}: {schoolName: string; hasLogo: boolean},
+  t: TFunction,
+): TextLine[] {
+  const x = hasLogo ? CARD_LOGO_TILE.x + CARD_LOGO_TILE.width + 2.2 : MARGIN;
   const name = fitText(schoolName, 3.1, {width: CARD.width - MARGIN - x, height: 6.4});
   const top = (CARD_HEADER_HEIGHT - name.height - LABEL_HEIGHT) / 2;
   return [
@@ -56,7 +58,7 @@ function measureField(label: string, value: string): number {
 }
 
 /** Puts the class beside the number or, when they do not fit in one row, below it. */
-function arrangeFields({studentNo, className}: CardHolder, {t}: CardContext): Field[] {
+function arrangeFields({studentNo, className}: CardHolder, t: TFunction): Field[] {
   const numberField = createField(t('documents.card.studentNo'), studentNo);
   if (className === null) {
     return [numberField];
@@ -70,9 +72,9 @@ function arrangeFields({studentNo, className}: CardHolder, {t}: CardContext): Fi
   return [numberField, {...classField, ...offset}];
 }
 
-export function layOutCardBody(holder: CardHolder, context: CardContext): TextLine[] {
+export function layOutCardBody(holder: CardHolder, t: TFunction): TextLine[] {
   const name = fitText(holder.name, 4.4, {width: BODY_WIDTH, height: 14});
-  const fields = arrangeFields(holder, context);
+  const fields = arrangeFields(holder, t);
   const fieldsHeight = Math.max(
     ...fields.map(field => field.offsetY + LABEL_HEIGHT + field.value.height),
   );

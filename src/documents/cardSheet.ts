@@ -25,7 +25,8 @@ export interface PrintableCard {
   payload: string;
 }
 
-function renderHeader(context: DocumentContext): string {
+function renderHeader({schoolName, logoDataUri, t}: DocumentContext): string {
+  const hasLogo = logoDataUri !== null;
   const logoTile = renderElement('rect', {...CARD_LOGO_TILE, fill: PRINT_COLORS.paper});
   return [
     renderElement('rect', {
@@ -33,8 +34,8 @@ function renderHeader(context: DocumentContext): string {
       height: CARD_HEADER_HEIGHT,
       fill: PRINT_COLORS.primary,
     }),
-    context.logoDataUri === null ? '' : logoTile + renderLogo(CARD_LOGO),
-    ...layOutCardHeader(context).map(renderText),
+    hasLogo ? logoTile + renderLogo(CARD_LOGO) : '',
+    ...layOutCardHeader({schoolName, hasLogo}, t).map(renderText),
   ].join('');
 }
 
@@ -71,7 +72,7 @@ export function renderCardPage(cards: readonly PrintableCard[], context: Documen
       Math.floor(index / COLUMN_COUNT) * CARD.height,
       [
         header,
-        ...layOutCardBody(student, context).map(renderText),
+        ...layOutCardBody(student, context.t).map(renderText),
         renderQrCode(payload, CARD_QR_CODE),
         outline,
       ],

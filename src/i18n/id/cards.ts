@@ -1,3 +1,31 @@
 import type {cards as english} from '../en/cards';
 
-export const cards: typeof english = {};
+export const cards: typeof english = {
+  title: 'Cetak Kartu',
+  search: 'Cari nama atau NIS',
+  selectAll: 'Pilih semua',
+  selectClass: 'Pilih semua kelas {{className}}',
+  selectResults: 'Pilih semua hasil',
+  studentCount_one: '{{count, number}} santri',
+  studentCount_other: '{{count, number}} santri',
+  preview: 'Pratinjau kartu {{name}}',
+  format: 'Seukuran KTP (85,6 × 54 mm), 10 per lembar A4',
+  nothingSelected: 'Pilih santri yang kartunya akan dicetak',
+  cardCount_one: '{{count, number}} kartu',
+  cardCount_other: '{{count, number}} kartu',
+  pageCount_one: '{{count, number}} lembar',
+  pageCount_other: '{{count, number}} lembar',
+  fileCount_one: '{{count, number}} file',
+  fileCount_other: '{{count, number}} file',
+  print: 'Cetak kartu',
+  emptyTitle: 'Belum ada santri aktif',
+  emptyMessage: 'Tambahkan santri, lalu cetak kartu untuk pembayarannya.',
+  addStudent: 'Tambah santri',
+  preparingTitle: 'Menyiapkan kartu',
+  progress: '{{completedCount, number}} dari {{totalCount, number}}',
+  preparingMessage: 'Biarkan Sangu tetap terbuka sampai kartu siap.',
+  readyTitle: 'Kartu siap dicetak',
+  actualSizeTitle: 'Cetak di A4 dengan skala 100%',
+  actualSizeMessage: 'Pilih “Ukuran asli”, bukan “Sesuaikan halaman”. Lalu potong mengikuti garis.',
+  failedTitle: 'Kartu belum siap',
+};

@@ -1,6 +1,7 @@
 import {buildCardSheets, CARDS_PER_PAGE, renderCardPage} from '../../documents/cardSheet';
 import type {Student} from '../../models/entities';
 import {getToday} from '../../utils/calendar';
+import {createSearchKey, sortClassNames} from '../../utils/search';
 import {createCardPayloads} from '../cardService';
 import {loadDocumentContext, writeExport, writePdfFile, type PdfContext} from './pdfExport';
 
@@ -18,6 +19,16 @@ export function countCardOutput(cardCount: number): {pageCount: number; fileCoun
     pageCount: Math.ceil(cardCount / CARDS_PER_PAGE),
     fileCount: Math.ceil(cardCount / CARDS_PER_FILE),
   };
+}
+
+/** Cards are handed out by class. The order within a class is kept. */
+function groupByClass(students: readonly Student[]): Student[] {
+  const studentsByClass = new Map<string, Student[]>();
+  for (const student of students) {
+    const classKey = createSearchKey(student.className ?? '');
+    studentsByClass.set(classKey, [...(studentsByClass.get(classKey) ?? []), student]);
+  }
+  return sortClassNames([...studentsByClass.keys()]).flatMap(key => studentsByClass.get(key) ?? []);
 }
 
 function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
@@ -44,14 +55,14 @@ function getFileName({t, clock}: PdfContext, fileIndex: number, fileCount: numbe
   return `${t('documents.card.fileName')}-${getToday(clock)}${suffix}.pdf`;
 }
 
-/** Resolves to the paths of the files, which hold the cards in the order of `students`. */
+/** Resolves to the paths of the files, in printing order. */
 export async function exportCardPdfs(
   context: PdfContext,
   students: readonly Student[],
   {signal, onProgress}: CardExportOptions,
 ): Promise<string[]> {
   const documentContext = await loadDocumentContext(context);
-  const studentsByFile = splitIntoChunks(students, CARDS_PER_FILE);
+  const studentsByFile = splitIntoChunks(groupByClass(students), CARDS_PER_FILE);
   return writeExport(context, async directory => {
     const paths: string[] = [];
     let completedCardCount = 0;
