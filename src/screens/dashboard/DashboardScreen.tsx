@@ -1,6 +1,54 @@
 import type {ReactElement} from 'react';
-import {ScreenHeader} from '../../components/ScreenHeader';
+import {useTranslation} from 'react-i18next';
+import {BarChartCard} from '../../components/BarChartCard';
+import {Columns} from '../../components/Columns';
+import {QueryContent} from '../../components/QueryContent';
+import {Screen} from '../../components/Screen';
+import {ScrollBody} from '../../components/ScrollBody';
+import {useDataQuery} from '../../hooks/useDataQuery';
+import {useHourlyBars} from '../../hooks/useHourlyBars';
+import {useLayout} from '../../hooks/useLayout';
+import {useToday} from '../../hooks/useToday';
+import type {DashboardSummary} from '../../models/reports';
+import {getDashboardSummary} from '../../services/dashboardService';
+import {AreaGrid} from './components/AreaGrid';
+import {CountTiles} from './components/CountTiles';
+import {DashboardHeader} from './components/DashboardHeader';
+import {DashboardSkeleton} from './components/DashboardSkeleton';
+import {FirstSteps} from './components/FirstSteps';
+import {LowStockSection} from './components/LowStockSection';
+
+function DashboardContent({summary}: {summary: DashboardSummary}): ReactElement {
+  const {t} = useTranslation();
+  const {isTablet} = useLayout();
+  const bars = useHourlyBars(summary.hours);
+  return (
+    <ScrollBody>
+      <Columns
+        first={
+          <>
+            <CountTiles summary={summary} />
+            <FirstSteps progress={summary.firstSteps} />
+            <AreaGrid />
+            {isTablet && summary.saleCount > 0 && (
+              <BarChartCard title={t('dashboard.salesByHour')} bars={bars} />
+            )}
+          </>
+        }
+        second={<LowStockSection products={summary.lowStockProducts} />}
+      />
+    </ScrollBody>
+  );
+}
 
 export function DashboardScreen(): ReactElement {
-  return <ScreenHeader title="Dashboard" />;
+  const today = useToday();
+  const query = useDataQuery(['dashboard', today], ({db}) => getDashboardSummary(db, today));
+  return (
+    <Screen header={<DashboardHeader today={today} summary={query.data} />} contentWidth="wide">
+      <QueryContent query={query} skeleton={<DashboardSkeleton />}>
+        {summary => <DashboardContent summary={summary} />}
+      </QueryContent>
+    </Screen>
+  );
 }
