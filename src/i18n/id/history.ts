@@ -1,3 +1,41 @@
 import type {history as english} from '../en/history';
 
-export const history: typeof english = {};
+export const history: typeof english = {
+  title: 'Riwayat Transaksi',
+  search: 'Cari nomor struk',
+  searchScope: 'Mencari di semua tanggal dan metode',
+  period: 'Tanggal',
+  presets: {
+    today: 'Hari ini',
+    yesterday: 'Kemarin',
+    last7Days: '7 hari terakhir',
+    thisMonth: 'Bulan ini',
+    lastMonth: 'Bulan lalu',
+    allDates: 'Semua tanggal',
+  },
+  customRange: 'Atau pilih tanggal',
+  firstDay: 'Dari',
+  lastDay: 'Sampai',
+  anyDay: 'Kapan saja',
+  method: 'Metode pembayaran',
+  allMethods: 'Semua metode',
+  saleCount_one: '{{count, number}} transaksi',
+  saleCount_other: '{{count, number}} transaksi',
+  emptyTitle: {today: 'Belum ada transaksi hari ini', allDates: 'Belum ada transaksi'},
+  emptyMessage: 'Setiap transaksi muncul di sini dan bisa dicetak ulang.',
+  openCashier: 'Mulai berjualan',
+  noMatchTitle: 'Tidak ada transaksi',
+  noMatchMessage: 'Pilih tanggal atau metode pembayaran lain.',
+  noReceiptTitle: 'Struk tidak ditemukan',
+  noReceiptMessage: 'Ketik nomor dari awal. Nomor struk diawali tanggal: {{dayDigits}}-0001.',
+  backToList: 'Kembali ke daftar',
+  detail: {
+    title: 'Detail Transaksi',
+    payment: 'Pembayaran',
+    tendered: 'Uang diterima',
+    change: 'Kembalian',
+    charged: 'Dipotong dari saldo',
+    balanceAfter: 'Sisa saldo saat itu',
+    reprint: 'Cetak ulang struk',
+  },
+};
