@@ -1,1 +1,41 @@
-export const products = {};
+export const products = {
+  title: 'Products',
+  searchPlaceholder: 'Search name or barcode',
+  scanBarcode: 'Scan barcode',
+  scanHint: 'Point the camera at the barcode on the package.',
+  add: 'Add product',
+  emptyTitle: 'No products yet',
+  emptyMessage: 'Add what the canteen sells, then add its stock to start selling.',
+  lowStock: 'Low stock',
+  form: {
+    newTitle: 'New product',
+    editTitle: 'Edit product',
+    addPhoto: 'Add photo',
+    changePhoto: 'Change photo',
+    photoHint: 'Optional. Shown to the cashier.',
+    name: 'Product name',
+    price: 'Price',
+    priceHint: 'Past sales keep the price they were sold at.',
+    barcode: 'Barcode (optional)',
+    threshold: 'Low-stock threshold (optional)',
+    thresholdHint: "Leave empty to use the school's threshold of {{threshold, number}}.",
+    activeHint: 'Inactive products are hidden from the cashier.',
+    stockTitle: 'Stock and history',
+    saved: '{{name}} saved',
+  },
+  delete: {
+    action: 'Delete product',
+    title: 'Delete {{name}}?',
+    message: 'This product has no sales or stock history, so it will be deleted permanently.',
+    confirm: 'Delete',
+  },
+  deactivate: {
+    action: 'Deactivate product',
+    title: 'Deactivate {{name}}?',
+    message:
+      'This product has history, so it cannot be deleted. It will be hidden from the cashier, and you can activate it again at any time.',
+    confirm: 'Deactivate',
+  },
+  deleted: '{{name}} deleted',
+  deactivated: '{{name}} deactivated',
+};

@@ -1,3 +1,72 @@
 import type {students as english} from '../en/students';
 
-export const students: typeof english = {};
+export const students: typeof english = {
+  title: 'Santri',
+  searchPlaceholder: 'Cari nama atau NIS',
+  scanCard: 'Scan kartu',
+  scanHint: 'Arahkan kamera ke kode QR pada kartu santri.',
+  add: 'Tambah santri',
+  emptyTitle: 'Belum ada santri',
+  emptyMessage: 'Tambahkan santri, lalu isi saldo dan cetak kartunya.',
+  totalBalance: 'Total semua saldo',
+  count_one: '{{count, number}} santri',
+  count_other: '{{count, number}} santri',
+  printCard: 'Cetak kartu',
+  later: 'Nanti saja',
+  balanceLeftTitle: 'Masih ada sisa saldo {{balance, rupiah}}',
+  balanceLeftMessage:
+    'Saldo tetap tercatat, tetapi tidak bisa dipakai. Jika uangnya dikembalikan, catat sebagai koreksi.',
+  detail: {
+    title: 'Detail santri',
+    edit: 'Ubah santri',
+    more: 'Tindakan lain',
+    fewer: 'Tutup tindakan lain',
+    inactiveTitle: 'Santri ini nonaktif',
+    inactiveMessage: 'Pembayaran dan isi saldo ditolak sampai santri diaktifkan lagi.',
+    inactiveAction: 'Ubah',
+    adjustHint: 'Betulkan kesalahan atau kembalikan uang',
+    entryTypes: {topup: 'Isi saldo', purchase: 'Belanja', adjust: 'Koreksi'},
+    emptyTitle: 'Belum ada mutasi',
+    emptyMessage: 'Isi saldo agar santri ini bisa membayar dengan kartu.',
+  },
+  form: {
+    newTitle: 'Santri baru',
+    editTitle: 'Ubah santri',
+    studentNo: 'NIS',
+    name: 'Nama santri',
+    className: 'Kelas (opsional)',
+    activeHint: 'Santri nonaktif tidak bisa membayar atau mengisi saldo.',
+    saved: '{{name}} disimpan',
+    numberChangedTitle: 'Kartu harus dicetak ulang',
+    numberChangedMessage: 'Kartu lama memuat NIS lama, jadi tidak akan berlaku lagi.',
+  },
+  replaceCard: {
+    action: 'Ganti kartu hilang',
+    hint: 'Blokir kartu lama dan cetak yang baru',
+    title: 'Ganti kartu yang hilang?',
+    message:
+      'Kartu lama {{name}} langsung tidak berlaku, sekalipun nanti ditemukan. Saldo tidak berubah.',
+    confirm: 'Ganti kartu',
+  },
+  newCard: {
+    title: 'Cetak kartu baru',
+    message: 'Kartu lama sudah tidak berlaku. {{name}} perlu kartu baru untuk membayar.',
+  },
+  delete: {
+    action: 'Hapus santri',
+    hint: 'Bisa selama belum ada mutasi',
+    title: 'Hapus {{name}}?',
+    message: 'Santri ini belum punya mutasi saldo, jadi akan dihapus permanen.',
+    confirm: 'Hapus',
+  },
+  deactivate: {
+    action: 'Nonaktifkan santri',
+    hint: 'Kartu ditolak, riwayat tetap disimpan',
+    title: 'Nonaktifkan {{name}}?',
+    message:
+      'Santri ini sudah punya mutasi, jadi tidak bisa dihapus. Kartunya akan ditolak sampai santri diaktifkan lagi.',
+    confirm: 'Nonaktifkan',
+  },
+  deleted: '{{name}} dihapus',
+  deactivated: '{{name}} dinonaktifkan',
+};

@@ -1,6 +1,17 @@
 import type {ReactElement} from 'react';
-import {ScreenHeader} from '../../components/ScreenHeader';
+import {useTranslation} from 'react-i18next';
+import type {RootScreenProps} from '../../navigation/routes';
+import {StudentList} from '../students/StudentList';
 
-export function TopUpStudentPickerScreen(): ReactElement {
-  return <ScreenHeader title="TopUpStudentPicker" />;
+export function TopUpStudentPickerScreen({
+  navigation,
+}: RootScreenProps<'TopUpStudentPicker'>): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <StudentList
+      title={t('balance.topUp.title')}
+      isPicker
+      onSelect={student => navigation.navigate('TopUp', {studentId: student.id})}
+    />
+  );
 }

@@ -1,6 +1,14 @@
 import type {ReactElement} from 'react';
-import {ScreenHeader} from '../../components/ScreenHeader';
+import {useTranslation} from 'react-i18next';
+import type {RootScreenProps} from '../../navigation/routes';
+import {ProductList} from './ProductList';
 
-export function ProductsScreen(): ReactElement {
-  return <ScreenHeader title="Products" />;
+export function ProductsScreen({navigation}: RootScreenProps<'Products'>): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <ProductList
+      title={t('products.title')}
+      onSelect={product => navigation.navigate('ProductForm', {productId: product.id})}
+    />
+  );
 }

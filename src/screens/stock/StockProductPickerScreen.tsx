@@ -1,6 +1,17 @@
 import type {ReactElement} from 'react';
-import {ScreenHeader} from '../../components/ScreenHeader';
+import {useTranslation} from 'react-i18next';
+import type {RootScreenProps} from '../../navigation/routes';
+import {ProductList} from '../products/ProductList';
 
-export function StockProductPickerScreen(): ReactElement {
-  return <ScreenHeader title="StockProductPicker" />;
+export function StockProductPickerScreen({
+  navigation,
+}: RootScreenProps<'StockProductPicker'>): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <ProductList
+      title={t('stock.title')}
+      isPicker
+      onSelect={product => navigation.navigate('AddStock', {productId: product.id})}
+    />
+  );
 }

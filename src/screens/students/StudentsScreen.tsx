@@ -1,6 +1,14 @@
 import type {ReactElement} from 'react';
-import {ScreenHeader} from '../../components/ScreenHeader';
+import {useTranslation} from 'react-i18next';
+import type {RootScreenProps} from '../../navigation/routes';
+import {StudentList} from './StudentList';
 
-export function StudentsScreen(): ReactElement {
-  return <ScreenHeader title="Students" />;
+export function StudentsScreen({navigation}: RootScreenProps<'Students'>): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <StudentList
+      title={t('students.title')}
+      onSelect={student => navigation.navigate('StudentDetail', {studentId: student.id})}
+    />
+  );
 }
