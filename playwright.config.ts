@@ -23,7 +23,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   webServer: {
-    command: 'npm run dev',
+    command: 'npm run dev -- --defer-demo',
     cwd: PROJECT_DIRECTORY,
     env: {PORT: TEST_PORT},
     url: TEST_URL,

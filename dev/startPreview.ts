@@ -1,9 +1,15 @@
 import {createServer} from 'vite';
 import {DEMO_PASSWORD} from './demoPassword';
 import {PREVIEW_URL} from './previewAddress';
+import {prepareProfile} from './server/prepareProfile';
 import {viteConfig} from './server/viteConfig';
 
 async function startPreview(): Promise<void> {
+  // Playwright passes this option, since its tests bring their own profiles.
+  if (!process.argv.includes('--defer-demo')) {
+    console.log('Preparing the demo school. The first start of a day takes a little longer.');
+    await prepareProfile(null, 'demo');
+  }
   const server = await createServer(viteConfig);
   await server.listen();
   console.log(`

@@ -1,6 +1,7 @@
 import type {Product, Student} from '../../src/models/entities';
 import type {ImageInput} from '../../src/models/images';
-import {adjustBalance} from '../../src/services/balanceService';
+import {LIMITS} from '../../src/models/limits';
+import {adjustBalance, topUpBalance} from '../../src/services/balanceService';
 import {replaceLostCard} from '../../src/services/cardService';
 import {createProduct} from '../../src/services/productService';
 import {createSchool} from '../../src/services/schoolService';
@@ -56,8 +57,10 @@ async function applyFixedState(context: DemoContext, studentId: number): Promise
   const fixedState = Object.values(DEMO_STUDENTS).find(
     ({studentNo}) => studentNo === student.studentNo,
   );
-  if (fixedState && fixedState.balance !== student.balance) {
-    const amount = fixedState.balance - student.balance;
+  const amount = fixedState ? fixedState.balance - student.balance : 0;
+  if (amount >= LIMITS.minTopUp) {
+    await topUpBalance(context, {studentId, amount, note: 'Uang saku'});
+  } else if (amount !== 0) {
     await adjustBalance(context, {studentId, amount, note: 'Disesuaikan dengan buku tabungan'});
   }
   if (fixedState === DEMO_STUDENTS.replacedCard) {

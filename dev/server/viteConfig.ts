@@ -6,6 +6,7 @@ import {PREVIEW_HOST, PREVIEW_PORT} from '../previewAddress';
 import {createStandInsPlugin} from './standInsPlugin';
 
 const SOURCE_DIRECTORY = join(PROJECT_DIRECTORY, 'src');
+const CACHE_DIRECTORY = join(DATA_DIRECTORY, 'vite');
 
 /** React Native libraries ship their browser implementations as `.web.*` files. */
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -62,13 +63,20 @@ const workletsPlugin: Plugin = {
   },
 };
 
+/** The libraries' source maps are inlined, and would more than double each page load. */
+const dropLibraryMapsPlugin: Plugin = {
+  name: 'sangu:drop-library-maps',
+  transform: (code, path) =>
+    path.startsWith(CACHE_DIRECTORY) ? {code, map: {mappings: ''}} : null,
+};
+
 export const viteConfig: InlineConfig = {
   configFile: false,
   root: join(PROJECT_DIRECTORY, 'dev', 'browser'),
-  cacheDir: join(DATA_DIRECTORY, 'vite'),
+  cacheDir: CACHE_DIRECTORY,
   appType: 'mpa',
   logLevel: 'error',
-  plugins: [workletsPlugin, createStandInsPlugin()],
+  plugins: [workletsPlugin, dropLibraryMapsPlugin, createStandInsPlugin()],
   define,
   oxc: {jsx: {runtime: 'automatic'}},
   resolve: {alias: {'react-native': 'react-native-web'}, extensions},

@@ -1,5 +1,9 @@
 const {configure} = require('@testing-library/react-native');
-const {setUpTests} = require('react-native-reanimated');
+const {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+  setUpTests,
+} = require('react-native-reanimated');
 
 // SafeAreaProvider renders nothing until it has metrics, which only a device reports.
 jest.mock('react-native-safe-area-context', () => ({
@@ -11,6 +15,14 @@ jest.mock('react-native-safe-area-context', () => ({
 }));
 
 setUpTests();
+
+// The bottom sheet passes dependency arrays for the web, and Reanimated warns about each one.
+configureReanimatedLogger({level: ReanimatedLogLevel.error});
+
+// Real file and database calls settle between a test's steps, where no act() scope can be open.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 // Screens wait for real SQLite and real password hashing.
 configure({asyncUtilTimeout: 15_000});
