@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BarChartCard} from '../../components/BarChartCard';
+import {CardsSkeleton} from '../../components/CardsSkeleton';
 import {Columns} from '../../components/Columns';
 import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
@@ -14,7 +15,6 @@ import {getDashboardSummary} from '../../services/dashboardService';
 import {AreaGrid} from './components/AreaGrid';
 import {CountTiles} from './components/CountTiles';
 import {DashboardHeader} from './components/DashboardHeader';
-import {DashboardSkeleton} from './components/DashboardSkeleton';
 import {FirstSteps} from './components/FirstSteps';
 import {LowStockSection} from './components/LowStockSection';
 
@@ -46,7 +46,7 @@ export function DashboardScreen(): ReactElement {
   const query = useDataQuery(['dashboard', today], ({db}) => getDashboardSummary(db, today));
   return (
     <Screen header={<DashboardHeader today={today} summary={query.data} />} contentWidth="wide">
-      <QueryContent query={query} skeleton={<DashboardSkeleton />}>
+      <QueryContent query={query} skeleton={<CardsSkeleton />}>
         {summary => <DashboardContent summary={summary} />}
       </QueryContent>
     </Screen>

@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Columns} from '../../../components/Columns';
-import {Skeleton, SkeletonBlock} from '../../../components/Skeleton';
-import {RADII} from '../../../theme/metrics';
+import {Columns} from './Columns';
+import {Skeleton, SkeletonBlock} from './Skeleton';
+import {RADII} from '../theme/metrics';
 
-export function DashboardSkeleton(): ReactElement {
+/** The loading state of a screen that lays cards out in `Columns`. */
+export function CardsSkeleton(): ReactElement {
   return (
     <Skeleton>
       <Columns
