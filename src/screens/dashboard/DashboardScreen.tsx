@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {BackupStatusBanner} from '../../components/BackupStatusBanner';
 import {BarChartCard} from '../../components/BarChartCard';
 import {CardsSkeleton} from '../../components/CardsSkeleton';
 import {Columns} from '../../components/Columns';
@@ -11,6 +12,7 @@ import {useHourlyBars} from '../../hooks/useHourlyBars';
 import {useLayout} from '../../hooks/useLayout';
 import {useToday} from '../../hooks/useToday';
 import type {DashboardSummary} from '../../models/reports';
+import {useRootNavigation} from '../../navigation/useRootNavigation';
 import {getDashboardSummary} from '../../services/dashboardService';
 import {AreaGrid} from './components/AreaGrid';
 import {CountTiles} from './components/CountTiles';
@@ -20,6 +22,7 @@ import {LowStockSection} from './components/LowStockSection';
 
 function DashboardContent({summary}: {summary: DashboardSummary}): ReactElement {
   const {t} = useTranslation();
+  const navigation = useRootNavigation();
   const {isTablet} = useLayout();
   const bars = useHourlyBars(summary.hours);
   return (
@@ -29,6 +32,7 @@ function DashboardContent({summary}: {summary: DashboardSummary}): ReactElement 
           <>
             <CountTiles summary={summary} />
             <FirstSteps progress={summary.firstSteps} />
+            <BackupStatusBanner onPress={() => navigation.navigate('Backup')} />
             <AreaGrid />
             {isTablet && summary.saleCount > 0 && (
               <BarChartCard title={t('dashboard.salesByHour')} bars={bars} />
