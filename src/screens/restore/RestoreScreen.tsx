@@ -1,6 +1,9 @@
 import type {ReactElement} from 'react';
-import {ScreenHeader} from '../../components/ScreenHeader';
+import type {RootScreenProps} from '../../navigation/routes';
+import {FileRestore} from './components/FileRestore';
+import {UndoRestore} from './components/UndoRestore';
 
-export function RestoreScreen(): ReactElement {
-  return <ScreenHeader title="Restore" />;
+/** Also opens while no data is open, so nothing here may call `useServiceContext`. */
+export function RestoreScreen({route}: RootScreenProps<'Restore'>): ReactElement {
+  return route.params.source === 'file' ? <FileRestore /> : <UndoRestore />;
 }

@@ -5,6 +5,7 @@ export interface DataSummary {
   /** Identifies the school across devices and renames. */
   schoolCreatedAt: string;
   logoPath: string | null;
+  lastSaleAt: string | null;
   saleCount: number;
   topUpCount: number;
   studentCount: number;
@@ -12,11 +13,12 @@ export interface DataSummary {
   totalBalance: number;
 }
 
-/** Includes inactive students and products. Reads no history table. */
+/** Includes inactive students and products. Scans no history table. */
 export function getDataSummary(db: Queryable): Promise<DataSummary> {
   return getRequiredRow<DataSummary>(
     db,
     `SELECT name AS schoolName, createdAt AS schoolCreatedAt, logoPath, saleCount, topUpCount,
+       (SELECT createdAt FROM Sale WHERE id = (SELECT max(id) FROM Sale)) AS lastSaleAt,
        (SELECT count(*) FROM Student) AS studentCount,
        (SELECT count(*) FROM Product) AS productCount,
        (SELECT coalesce(sum(balance), 0) FROM Student) AS totalBalance

@@ -2,6 +2,7 @@ import type {Files, Pickers} from '../../platform/types';
 import type {DataStore} from '../storage/dataStore';
 import {UnusableDatabaseError} from '../storage/errors';
 import {discardTemporaryPath} from '../storage/storageLayout';
+import {throwIfCancelled} from './cancellation';
 import {compareData, type DataComparison} from './compareData';
 import {getDataSummary, type DataSummary} from './dataSummary';
 import {
@@ -61,7 +62,9 @@ export async function planRestore(
   );
   const source = {kind: 'backup', createdAt: manifest.createdAt, stagingDirectory} as const;
   try {
-    return await createPlan(platform, store, source, dataDirectory);
+    const plan = await createPlan(platform, store, source, dataDirectory);
+    throwIfCancelled(options?.signal);
+    return plan;
   } catch (error) {
     await discardTemporaryPath(platform.files, stagingDirectory);
     throw error;

@@ -21,7 +21,9 @@ import {describeExpectedSchema, validateDatabase} from './validateDatabase';
 
 export type BackupPlatform = Pick<Platform, 'sqlite' | 'files' | 'crypto' | 'zip' | 'clock'>;
 
-export type ValidationStep = 'extract' | 'database' | 'images';
+export const VALIDATION_STEPS = ['extract', 'database', 'images'] as const;
+
+export type ValidationStep = (typeof VALIDATION_STEPS)[number];
 
 export interface ValidationOptions {
   signal?: AbortSignal;

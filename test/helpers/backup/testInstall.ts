@@ -12,6 +12,7 @@ import {openDeviceDb} from '../../../src/services/storage/deviceDb';
 import {getRootDirectory} from '../../../src/services/storage/storageLayout';
 import {createTestServices, type TestServices} from '../createTestContext';
 import {createTestSale} from '../factories';
+import {readAllTables} from '../readAllTables';
 import {seedSmallSchool} from './seedSmallSchool';
 
 export const PASSWORDS = {currentPassword: DEMO_PASSWORD, sourcePassword: DEMO_PASSWORD};
@@ -90,15 +91,7 @@ export async function undoRestore(install: TestInstall, passwords = PASSWORDS) {
 
 /** Returns every row of every table, and the bytes of every image. */
 export async function dumpData({db, dataDirectory}: Pick<ServiceContext, 'db' | 'dataDirectory'>) {
-  const dump: Record<string, unknown> = {};
-  const tables = await db.all<{name: string; columns: string}>(
-    `SELECT tables.name, group_concat('quote(' || columns.name || ') AS ' || columns.name) AS columns
-     FROM sqlite_schema AS tables, pragma_table_info(tables.name) AS columns
-     WHERE tables.type = 'table' GROUP BY tables.name`,
-  );
-  for (const {name, columns} of tables) {
-    dump[name] = await db.all(`SELECT ${columns} FROM ${name}`);
-  }
+  const dump: Record<string, unknown> = await readAllTables(db);
   for (const name of readdirSync(`${dataDirectory}/images`)) {
     dump[name] = readFileSync(`${dataDirectory}/images/${name}`, 'base64');
   }

@@ -1,0 +1,111 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppButton} from '../../../components/AppButton';
+import {AppText} from '../../../components/AppText';
+import {Banner} from '../../../components/Banner';
+import {ButtonGroup} from '../../../components/ButtonGroup';
+import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {Screen} from '../../../components/Screen';
+import {ScreenHeader} from '../../../components/ScreenHeader';
+import {ScrollBody} from '../../../components/ScrollBody';
+import {usePlatform} from '../../../context/PlatformContext';
+import {useWriteAction} from '../../../hooks/useWriteAction';
+import type {Backup} from '../../../services/backup/createBackup';
+import {recordBackupExport, saveBackup, shareBackup} from '../../../services/backup/exportBackup';
+import {BackupContents} from './BackupContents';
+import {StatusCard} from './StatusCard';
+import {UnexportedBackupGuard} from './UnexportedBackupGuard';
+
+export function BackupResult({backup}: {backup: Backup}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {sharing} = usePlatform();
+  const [status, setStatus] = useState<'ready' | 'shared' | 'saved'>('ready');
+  const [isAskingOutcome, setIsAskingOutcome] = useState(false);
+
+  // One action serves both buttons, because the system shows one dialog at a time.
+  const exportFile = useWriteAction(
+    async ({db}, method: typeof shareBackup | typeof saveBackup) => {
+      const outcome = await method(sharing, db, backup);
+      if (outcome === 'unknown') {
+        setIsAskingOutcome(true);
+      } else if (outcome !== 'cancelled') {
+        setStatus(outcome === 'saved' ? 'saved' : 'shared');
+      }
+    },
+  );
+  const confirmShare = useWriteAction(async ({db}) => {
+    await recordBackupExport(db, backup);
+    setStatus('shared');
+    setIsAskingOutcome(false);
+  });
+
+  const isExported = status !== 'ready';
+  const exportButtons = (
+    <ButtonGroup>
+      <AppButton
+        label={t('backup.share')}
+        icon="share-social-outline"
+        variant={isExported ? 'tinted' : 'primary'}
+        isDisabled={exportFile.isPending}
+        onPress={() => exportFile.run(shareBackup)}
+      />
+      <AppButton
+        label={t('backup.save')}
+        icon="folder-outline"
+        variant="tinted"
+        isDisabled={exportFile.isPending}
+        onPress={() => exportFile.run(saveBackup)}
+      />
+    </ButtonGroup>
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('backup.title')} />}
+      footer={
+        <>
+          {exportFile.error ? (
+            <Banner
+              tone="danger"
+              title={t('backup.exportFailed')}
+              message={t('backup.exportFailedMessage')}
+            />
+          ) : null}
+          {isExported ? (
+            <AppButton label={t('common.done')} onPress={navigation.goBack} />
+          ) : (
+            exportButtons
+          )}
+        </>
+      }>
+      <ScrollBody>
+        <StatusCard
+          icon={isExported ? 'checkmark-circle' : 'shield-checkmark'}
+          tone="success"
+          title={t(`backup.${status}`)}
+          message={t(`backup.${status}Message`)}
+        />
+        <BackupContents backup={backup} />
+        <AppText variant="caption" color="neutral" align="center">
+          {t('backup.privacy')}
+        </AppText>
+        {isExported && exportButtons}
+      </ScrollBody>
+      {!isExported && <UnexportedBackupGuard />}
+      {isAskingOutcome && (
+        <ConfirmSheet
+          title={t('backup.shareQuestion.title')}
+          message={t('backup.shareQuestion.message')}
+          confirmLabel={t('backup.shareQuestion.confirm')}
+          cancelLabel={t('backup.shareQuestion.cancel')}
+          isPending={confirmShare.isPending}
+          error={confirmShare.error}
+          onConfirm={confirmShare.run}
+          onCancel={() => setIsAskingOutcome(false)}
+        />
+      )}
+    </Screen>
+  );
+}
