@@ -8,8 +8,7 @@ export const scanner = {
   openSettings: 'Open settings',
   title: 'Barcode Scanner',
   hint: 'Point at a product barcode or a student card',
-  added: '{{productName}} added',
-  quantityInCart: '{{qty, number}} in the cart · {{lineTotal, rupiah}}',
-  unknownBarcode: 'No product has the barcode {{barcode}}.',
-  emptyCart: 'Scanned products appear here.',
+  added: 'Added at {{price, rupiah}} · {{qty, number}} in the cart',
+  notFoundMessage: 'Search for it by name, or ask the admin to save its barcode.',
+  searchByName: 'Search by name',
 };

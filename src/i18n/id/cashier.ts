@@ -1,3 +1,28 @@
 import type {cashier as english} from '../en/cashier';
 
-export const cashier: typeof english = {};
+export const cashier: typeof english = {
+  search: 'Cari produk atau barcode',
+  scan: 'Scan barcode',
+  products: 'Produk yang dijual',
+  noProductsTitle: 'Belum ada yang dijual',
+  noProductsMessage: 'Produk muncul di sini setelah ditambahkan oleh admin.',
+  openProducts: 'Buka Produk',
+  quantityInCart: '{{qty, number}} di keranjang',
+  cart: 'Keranjang',
+  openCart: 'Buka keranjang',
+  closeCartHint: 'Kembali ke daftar produk',
+  clear: 'Kosongkan',
+  cartCleared: 'Keranjang dikosongkan',
+  undo: 'Urungkan',
+  emptyCartTitle: 'Keranjang kosong',
+  emptyCartMessage: 'Ketuk produk atau scan barcode-nya.',
+  increment: 'Tambah satu {{productName}}',
+  decrement: 'Kurangi satu {{productName}}',
+  editQuantity: 'Jumlah {{productName}}: {{qty, number}}',
+  quantity: 'Jumlah',
+  studentBalance: 'Saldo Santri',
+  reviewCart: 'Periksa keranjang',
+  unsellableTitle: 'Keranjang ini belum bisa dibayar',
+  unsellableMessage: 'Ada item yang sudah tidak tersedia. Belum ada yang tercatat.',
+  limitToStock: 'Sisakan yang tersedia',
+};

@@ -10,8 +10,7 @@ export const scanner: typeof english = {
   openSettings: 'Buka pengaturan',
   title: 'Scan Barcode',
   hint: 'Arahkan ke barcode produk atau kartu santri',
-  added: '{{productName}} ditambahkan',
-  quantityInCart: '{{qty, number}} di keranjang · {{lineTotal, rupiah}}',
-  unknownBarcode: 'Tidak ada produk dengan barcode {{barcode}}.',
-  emptyCart: 'Produk yang di-scan muncul di sini.',
+  added: 'Ditambahkan {{price, rupiah}} · {{qty, number}} di keranjang',
+  notFoundMessage: 'Cari lewat nama, atau minta admin menyimpan barcode-nya.',
+  searchByName: 'Cari lewat nama',
 };
