@@ -43,6 +43,8 @@ body,
 
 #root * {
   scrollbar-width: none;
+  /* Positions glyphs at fractions of a pixel, as phones do. Linux rounds, which distorts spacing. */
+  text-rendering: geometricPrecision;
 }
 
 /* A page cannot set env(safe-area-inset-*), so this overrides the element that measures them. */
