@@ -1,6 +1,7 @@
 import type {Product, Student} from '../../src/models/entities';
 import type {ImageInput} from '../../src/models/images';
 import {LIMITS} from '../../src/models/limits';
+import {getBackupPoint, recordBackupPoint} from '../../src/services/backup/backupStatus';
 import {adjustBalance, topUpBalance} from '../../src/services/balanceService';
 import {replaceLostCard} from '../../src/services/cardService';
 import {createProduct} from '../../src/services/productService';
@@ -19,6 +20,7 @@ import {createRandom} from './random';
 import {recordDay, type DemoContext} from './recordDay';
 
 const DAY_COUNT = 45;
+const BACKUP_AGE_DAY_COUNT = 2;
 const RANDOM_SEED = 1945;
 
 async function addSchool(context: DemoContext, images: ImageRenderer): Promise<void> {
@@ -108,6 +110,10 @@ export async function populateDemoSchool(
       sale => formatTimestamp(day, sale.time) <= endTimestamp,
     );
     await recordDay(context, day, pastSales);
+    if (dayIndex === DAY_COUNT - 1 - BACKUP_AGE_DAY_COUNT) {
+      const backupPoint = await getBackupPoint(context.db, formatTimestamp(day, '20:15:00'));
+      await context.db.transaction(tx => recordBackupPoint(tx, backupPoint));
+    }
   }
 
   clock.setTime(endTimestamp);
