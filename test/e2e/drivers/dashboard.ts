@@ -24,11 +24,6 @@ export class DashboardDriver {
     await this.page.getByRole('button', {name: this.t('admin.lockNow'), exact: true}).click();
   }
 
-  async showAllLowStock(productCount: number): Promise<void> {
-    const name = this.t('dashboard.lowStock.showAll', {productCount});
-    await this.page.getByRole('button', {name}).click();
-  }
-
   /** Its text is the amount, such as `Rp0`. */
   getTodaySales(): Locator {
     return this.page.getByLabel(`${this.t('dashboard.todaySales')}:`);
@@ -43,6 +38,11 @@ export class DashboardDriver {
   /** A click opens Add Stock. */
   getLowStockRow(productName: string): Locator {
     return this.page.getByRole('button', {name: productName});
+  }
+
+  getShowAllButton(productCount: number): Locator {
+    const name = this.t('dashboard.lowStock.showAll', {productCount});
+    return this.page.getByRole('button', {name});
   }
 
   getEmptyLowStock(): Locator {

@@ -1,5 +1,7 @@
 import type {Locator, Page} from '@playwright/test';
 import type {TFunction} from 'i18next';
+import {AdminUnlockDriver} from './adminUnlock';
+import {DashboardDriver} from './dashboard';
 
 type ReportKind = 'daily' | 'monthly';
 
@@ -9,12 +11,24 @@ export class ReportsDriver {
     private readonly t: TFunction,
   ) {}
 
+  /** Starts on the Dashboard, with a locked session. */
+  async open(): Promise<void> {
+    await new DashboardDriver(this.page, this.t).openArea('reports');
+    await new AdminUnlockDriver(this.page, this.t).submitPassword();
+    await this.page.getByRole('heading', {name: this.t('reports.title')}).waitFor();
+  }
+
   async selectTab(kind: ReportKind): Promise<void> {
     await this.page.getByRole('radio', {name: this.t(`reports.${kind}.tab`)}).click();
   }
 
   async showPreviousPeriod(kind: ReportKind): Promise<void> {
     await this.page.getByRole('button', {name: this.t(`reports.${kind}.previous`)}).click();
+  }
+
+  async scrollToTopProducts(): Promise<void> {
+    const name = this.t('documents.report.topProducts');
+    await this.page.getByRole('heading', {name}).evaluate(heading => heading.scrollIntoView());
   }
 
   async sharePdf(): Promise<void> {
