@@ -5,7 +5,8 @@ import {TEST_TIMESTAMP} from '../platform/testClock';
 import {createTestProduct, createTestSale, createTestStudent} from './factories';
 import type {Seed} from './seed';
 
-const LONG_NAME = 'Muhammad Abdurrahman Al-Fatih Syarif Hidayatullah bin Abdul Qadir Al-Jailani Nur';
+const LONG_NAME =
+  'Muhammad Abdurrahman Al-Fatih Syarif Hidayatullah bin Abdul Qadir Al-Jailani Nur';
 
 /**
  * | Receipt       | Time     | Payment | Total  | Balance after |

@@ -6,7 +6,7 @@ import {test} from './support/fixtures';
 const SUMMARY_QUERY = {method: 'sqlite.execute', argumentText: 'lastMovementId'} as const;
 
 const STATES = {
-  dashboard: {scenario: 'demo', time: '2027-01-10T16:05:00+07:00'},
+  dashboard: {scenario: 'demo'},
   'dashboard-new-install': {},
   'dashboard-single-sale': {seed: seedSingleSale},
   'dashboard-large-totals': {seed: seedLargeTotals},

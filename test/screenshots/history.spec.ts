@@ -70,7 +70,9 @@ for (const [state, effect] of [
   ['error', {effect: 'reject', message: 'disk I/O error'}],
 ] as const) {
   test(`history ${state}`, async ({openApp, page, t, capture}) => {
-    await openApp({faults: [{method: 'sqlite.execute', argumentText: 'AS studentName', ...effect}]});
+    await openApp({
+      faults: [{method: 'sqlite.execute', argumentText: 'AS studentName', ...effect}],
+    });
     await new HistoryDriver(page, t).open();
     await capture(`history-${state}`);
   });

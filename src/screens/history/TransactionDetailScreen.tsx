@@ -7,7 +7,6 @@ import {AppText} from '../../components/AppText';
 import {Badge} from '../../components/Badge';
 import {Card} from '../../components/Card';
 import {Columns} from '../../components/Columns';
-import {ListRow} from '../../components/ListRow';
 import {QueryContent} from '../../components/QueryContent';
 import {RowGroup} from '../../components/RowGroup';
 import {Screen} from '../../components/Screen';
@@ -28,8 +27,8 @@ function SaleSummary({sale}: {sale: SaleDetail}): ReactElement {
   const {formatDateTime} = useFormatter();
   return (
     <Card style={styles.summary}>
-      <View style={styles.receiptRow}>
-        <AppText variant="row" isTabular selectable style={styles.receiptNo}>
+      <View style={styles.row}>
+        <AppText variant="row" isTabular selectable style={styles.flexible}>
           {sale.receiptNo}
         </AppText>
         <Badge label={t(`common.${sale.method}`)} tone={METHOD_ICONS[sale.method].tone} />
@@ -49,12 +48,18 @@ function SoldItems({items}: {items: SaleItem[]}): ReactElement {
       <SectionHeader title={t('common.itemCount', {count: unitCount})} />
       <RowGroup>
         {items.map(item => (
-          <ListRow
-            key={item.productId}
-            title={item.productName}
-            subtitle={`${formatNumber(item.qty)} × ${formatRupiah(item.unitPrice)}`}
-            value={formatRupiah(item.lineTotal)}
-          />
+          // Not a ListRow, which would cut off a long name.
+          <View key={item.productId} accessible style={[styles.row, styles.item]}>
+            <View style={styles.flexible}>
+              <AppText variant="row">{item.productName}</AppText>
+              <AppText variant="caption" color="neutral">
+                {`${formatNumber(item.qty)} × ${formatRupiah(item.unitPrice)}`}
+              </AppText>
+            </View>
+            <AppText variant="row" isTabular>
+              {formatRupiah(item.lineTotal)}
+            </AppText>
+          </View>
         ))}
       </RowGroup>
     </>
@@ -100,6 +105,7 @@ export function TransactionDetailScreen({
 
 const styles = StyleSheet.create({
   summary: {gap: SPACING.xs},
-  receiptRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-  receiptNo: {flex: 1},
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  item: {paddingVertical: SPACING.md},
+  flexible: {flex: 1},
 });

@@ -18,11 +18,12 @@ interface FirstStepsProps {
   progress: DashboardSummary['firstSteps'];
 }
 
-/** Shown until there is stock and a backup. A canteen that takes only cash never adds a student. */
 export function FirstSteps({progress}: FirstStepsProps): ReactElement | null {
   const {t} = useTranslation();
   const navigation = useRootNavigation();
-  if (progress.hasStock && progress.hasBackup) {
+  // Either of the last two steps ends the list: a cash-only canteen never adds a student, and the
+  // backup status keeps asking for a backup.
+  if (progress.hasStock && (progress.hasStudent || progress.hasBackup)) {
     return null;
   }
   const doneCount = STEPS.filter(({key}) => progress[key]).length;

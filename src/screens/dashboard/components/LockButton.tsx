@@ -26,7 +26,7 @@ export function LockButton(): ReactElement {
       label={t('admin.lockNow')}
       color="onFill"
       onPress={lockAndNotify}
-      style={styles.unlocked}
+      style={[styles.button, styles.unlocked]}
     />
   ) : (
     <IconButton
@@ -34,12 +34,12 @@ export function LockButton(): ReactElement {
       label={t('dashboard.adminLocked')}
       color="onFill"
       onPress={() => navigation.navigate('Tabs', {screen: 'Admin'})}
-      style={styles.locked}
+      style={styles.button}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  button: {marginHorizontal: -SPACING.xs},
   unlocked: {backgroundColor: FIXED_COLORS.cashFill},
-  locked: {marginRight: -SPACING.sm},
 });

@@ -87,6 +87,11 @@ export function PeriodSheet({
 }
 
 const styles = StyleSheet.create({
-  presets: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
-  preset: {flexGrow: 1, minWidth: '48%'},
+  presets: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: SPACING.sm,
+  },
+  preset: {minWidth: '48.5%', paddingHorizontal: SPACING.sm},
 });
