@@ -140,6 +140,6 @@ module.exports = defineConfig(
   restrictNonUiImports(['src/{models,utils}/**'], ['services', 'documents', 'database']),
   restrictImports(
     ['src/platform/native/**'],
-    [restrictDirectories([...UI_DIRECTORIES, 'services', 'documents', 'database'])],
+    [restrictDirectories(['screens', 'navigation', 'services', 'documents', 'database'])],
   ),
 );

@@ -1,6 +1,6 @@
-import type {Db} from '../../src/database/db';
+import {createDb} from '../../src/database/db';
 import type {Student} from '../../src/models/entities';
-import type {Crypto, SqliteConnection, SqlValue} from '../../src/platform/types';
+import type {Crypto, SqliteConnection} from '../../src/platform/types';
 import {createCardPayloads, generateCardKey} from '../../src/services/cardService';
 import {listProducts} from '../../src/services/productService';
 import {listStudents} from '../../src/services/studentService';
@@ -13,13 +13,6 @@ const CARD_COUNT_PER_END = 4;
 
 function describeCard({name, balance, active}: Student): string {
   return `Card: ${name}, ${active ? createFormatter('en').formatRupiah(balance) : 'inactive'}`;
-}
-
-/** The app holds an exclusive lock on the file, so the samples are read through its connection. */
-function borrowConnection(connection: SqliteConnection): Db {
-  const all = (sql: string, parameters: SqlValue[] = []) => connection.execute(sql, parameters);
-  const get = async (sql: string, parameters?: SqlValue[]) => (await all(sql, parameters))[0];
-  return {all, get} as Db;
 }
 
 /** Returns codes for the school on `connection`, which is undefined before its setup. */
@@ -35,7 +28,8 @@ export async function listSampleCodes(
   if (connection === undefined) {
     return invalidCodes;
   }
-  const db = borrowConnection(connection);
+  // The app holds an exclusive lock on the file, so the samples are read through its connection.
+  const db = createDb(connection);
   const allStudents = (await listStudents(db)).sort((first, second) => first.id - second.id);
   const students = allStudents.filter(
     (_, index) => index < CARD_COUNT_PER_END || index >= allStudents.length - CARD_COUNT_PER_END,

@@ -42,7 +42,7 @@ function createQueryable(execute: Execute): Queryable {
   };
 }
 
-function createDb(connection: SqliteConnection): Db {
+export function createDb(connection: SqliteConnection): Db {
   // One mutex covers every query, so that no read or write joins another caller's transaction.
   const mutex = new Mutex();
 

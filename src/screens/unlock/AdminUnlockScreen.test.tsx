@@ -1,0 +1,60 @@
+import {screen} from '@testing-library/react-native';
+import {OTHER_PASSWORD} from '../../../dev/demoPassword';
+import {pressAdminArea, submitAdminPassword} from '../../../test/helpers/adminActions';
+import {renderApp} from '../../../test/helpers/renderApp';
+
+async function renderPrompt() {
+  const app = await renderApp();
+  await pressAdminArea(app.user, 'Settings');
+  return app;
+}
+
+async function renderLockedOutPrompt() {
+  const app = await renderPrompt();
+  for (const remainingCount of [4, 3, 2, 1]) {
+    await submitAdminPassword(app.user, OTHER_PASSWORD);
+    await screen.findByText(new RegExp(`${remainingCount} tr(y|ies) left`));
+  }
+  await submitAdminPassword(app.user, OTHER_PASSWORD);
+  await screen.findByText('Too many wrong tries');
+  return app;
+}
+
+it('continues to the requested screen after the correct password', async () => {
+  const {user} = await renderPrompt();
+
+  await submitAdminPassword(user);
+
+  expect(await screen.findByRole('heading', {name: 'Settings'})).toBeOnTheScreen();
+});
+
+it('shows the remaining attempts after a wrong password', async () => {
+  const {user} = await renderPrompt();
+
+  await submitAdminPassword(user, OTHER_PASSWORD);
+
+  expect(await screen.findByText('Wrong password. 4 tries left.')).toBeOnTheScreen();
+});
+
+it('blocks entry after five wrong passwords', async () => {
+  await renderLockedOutPrompt();
+
+  expect(screen.getByRole('button', {name: 'Unlock'})).toBeDisabled();
+});
+
+it('counts the lockout down', async () => {
+  const {platform} = await renderLockedOutPrompt();
+
+  platform.clock.advanceTime(45_000);
+
+  expect(await screen.findByText('Try again in 15 seconds.')).toBeOnTheScreen();
+});
+
+it('keeps the lockout after a restart', async () => {
+  const {user, restart} = await renderLockedOutPrompt();
+
+  await restart();
+  await pressAdminArea(user, 'Settings');
+
+  expect(await screen.findByText('Try again in 60 seconds.')).toBeOnTheScreen();
+});
