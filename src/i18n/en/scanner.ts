@@ -7,7 +7,7 @@ export const scanner = {
     'Sangu uses the camera only to read barcodes and student cards. Allow it in the device settings.',
   openSettings: 'Open settings',
   title: 'Barcode Scanner',
-  hint: 'Point at a product barcode or a student card',
+  hint: 'Point at a barcode or a student card',
   added: 'Added at {{price, rupiah}} · {{qty, number}} in the cart',
   notFoundMessage: 'Search for it by name, or ask the admin to save its barcode.',
   searchByName: 'Search by name',

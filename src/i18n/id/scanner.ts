@@ -9,7 +9,7 @@ export const scanner: typeof english = {
     'Sangu memakai kamera hanya untuk membaca barcode dan kartu santri. Izinkan lewat pengaturan perangkat.',
   openSettings: 'Buka pengaturan',
   title: 'Scan Barcode',
-  hint: 'Arahkan ke barcode produk atau kartu santri',
+  hint: 'Arahkan ke barcode atau kartu santri',
   added: 'Ditambahkan {{price, rupiah}} · {{qty, number}} di keranjang',
   notFoundMessage: 'Cari lewat nama, atau minta admin menyimpan barcode-nya.',
   searchByName: 'Cari lewat nama',

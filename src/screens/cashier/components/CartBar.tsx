@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
@@ -10,9 +10,26 @@ import {RADII, SPACING} from '../../../theme/metrics';
 import {CartSummary} from './CartSummary';
 import {UndoButton} from './UndoButton';
 
-/** Floats over the grid. After the cart has been emptied, it only offers to undo that. */
-export function CartBar(): ReactElement | null {
+const UNDO_OFFER_DURATION_MILLISECONDS = 6_000;
+
+function ClearedCartNotice(): ReactElement | null {
   const {t} = useTranslation();
+  const styles = useStyles();
+  const [hasExpired, setHasExpired] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasExpired(true), UNDO_OFFER_DURATION_MILLISECONDS);
+    return () => clearTimeout(timer);
+  }, []);
+  return hasExpired ? null : (
+    <View style={[styles.bar, styles.undoBar]}>
+      <AppText variant="bodyStrong">{t('cashier.cartCleared')}</AppText>
+      <UndoButton />
+    </View>
+  );
+}
+
+/** Floats over the grid. */
+export function CartBar(): ReactElement | null {
   const styles = useStyles();
   const {isPhoneLandscape} = useLayout();
   const {openCart} = useSaleCart();
@@ -26,17 +43,14 @@ export function CartBar(): ReactElement | null {
       </View>
     );
   }
-  return canUndo ? (
-    <View style={[styles.bar, styles.undoBar]}>
-      <AppText variant="bodyStrong">{t('cashier.cartCleared')}</AppText>
-      <UndoButton />
-    </View>
-  ) : null;
+  return canUndo ? <ClearedCartNotice /> : null;
 }
 
 const useStyles = createStylesHook(colors => ({
   bar: {
     position: 'absolute',
+    left: SPACING.sm,
+    right: SPACING.sm,
     bottom: SPACING.sm,
     borderRadius: RADII.cartBar,
     borderWidth: 1,
@@ -44,10 +58,10 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.card,
     boxShadow: FLOATING_SHADOW,
   },
-  summaryBar: {left: SPACING.sm, right: SPACING.sm, padding: SPACING.sm, paddingTop: 0},
+  summaryBar: {padding: SPACING.sm, paddingTop: 0},
   inlineBar: {paddingTop: SPACING.sm},
   undoBar: {
-    alignSelf: 'center',
+    justifyContent: 'space-between',
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
     flexDirection: 'row',

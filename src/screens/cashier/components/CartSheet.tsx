@@ -7,7 +7,7 @@ import BottomSheet, {
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import {useIsFocused} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -55,23 +55,26 @@ function SheetHandle(): ReactElement {
   );
 }
 
-function SheetFooter(footerProps: BottomSheetFooterProps): ReactElement {
-  const styles = useStyles();
-  const {isPhoneLandscape} = useLayout();
-  const {bottom} = useSafeAreaInsets();
-  return (
-    <BottomSheetFooter {...footerProps}>
-      <View style={[styles.footer, {paddingBottom: bottom}]}>
-        <CartFooter isInline={isPhoneLandscape} />
-      </View>
-    </BottomSheetFooter>
-  );
-}
-
 function OpenCartSheet(): ReactElement {
+  const styles = useStyles();
   const {closeCart} = useSaleCart();
-  const {width, height} = useLayout();
+  const {width, height, isPhoneLandscape} = useLayout();
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const renderFooter = useCallback(
+    (footerProps: BottomSheetFooterProps) => (
+      <BottomSheetFooter {...footerProps}>
+        <View
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.footer, {paddingBottom: insets.bottom}]}>
+          <CartFooter isInline={isPhoneLandscape} />
+        </View>
+      </BottomSheetFooter>
+    ),
+    [styles, insets.bottom, isPhoneLandscape],
+  );
+
   return (
     // On Android, gestures inside a modal need their own root.
     <GestureHandlerRootView>
@@ -86,11 +89,13 @@ function OpenCartSheet(): ReactElement {
         backdropComponent={SheetBackdrop}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
-        footerComponent={SheetFooter}
+        footerComponent={renderFooter}
         style={{marginLeft: insets.left, marginRight: insets.right}}
         onClose={closeCart}>
-        <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <CartLines width={width} />
+          {/* The footer overlays the content, whose height sizes the sheet. */}
+          <View style={{height: footerHeight}} />
         </BottomSheetScrollView>
       </BottomSheet>
     </GestureHandlerRootView>

@@ -24,7 +24,7 @@ export function PaymentButtons({isDisabled = false}: {isDisabled?: boolean}): Re
         variant="cash"
         isDisabled={isDisabled}
         onPress={() => startPayment('CashPayment')}
-        style={styles.button}
+        style={[styles.button, styles.cashButton]}
       />
       <AppButton
         label={t('cashier.studentBalance')}
@@ -40,4 +40,5 @@ export function PaymentButtons({isDisabled = false}: {isDisabled?: boolean}): Re
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: SPACING.sm},
   button: {flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.md},
+  cashButton: {flexGrow: 3, flexShrink: 0},
 });

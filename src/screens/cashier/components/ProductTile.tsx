@@ -60,7 +60,12 @@ export const ProductTile = memo(function ProductTile({
           style={styles.name}>
           {name}
         </AppText>
-        <AmountText amount={price} variant="bodyStrong" color={isSoldOut ? 'neutral' : 'primary'} />
+        <AmountText
+          amount={price}
+          variant="bodyStrong"
+          color={isSoldOut ? 'neutral' : 'primary'}
+          style={styles.price}
+        />
         <AppText
           variant={isLow ? 'captionStrong' : 'caption'}
           color={isLow ? lowStockColor : 'neutral'}>
@@ -91,8 +96,9 @@ const useStyles = createStylesHook(colors => ({
   selectedTile: {padding: SPACING.xs, borderWidth: 2, borderColor: colors.tones.primary.text},
   image: {width: '100%'},
   soldOutImage: {opacity: 0.4},
-  details: {flexGrow: 1, paddingHorizontal: 3, paddingTop: SPACING.xs + 2, paddingBottom: 2},
+  details: {flexGrow: 1, paddingLeft: 3, paddingTop: SPACING.xs + 2, paddingBottom: 2},
   name: {flexGrow: 1, fontSize: 13, lineHeight: 17},
+  price: {letterSpacing: -0.4},
   badge: {
     position: 'absolute',
     top: SPACING.sm,
