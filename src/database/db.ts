@@ -45,15 +45,47 @@ function createQueryable(execute: Execute): Queryable {
 export function createDb(connection: SqliteConnection): Db {
   // One mutex covers every query, so that no read or write joins another caller's transaction.
   const mutex = new Mutex();
+  let needsRecovery = false;
 
   const execute: Execute = async (sql, parameters = []) => {
     try {
       return await connection.execute(sql, parameters);
     } catch (error) {
-      throw convertToStorageError(error);
+      const storageError = convertToStorageError(error);
+      needsRecovery ||= storageError.details.failure === 'io';
+      throw storageError;
     }
   };
   const tx = createQueryable(execute);
+
+  /**
+   * Discards what an I/O error can leave of a write that was reported as failed: an open
+   * transaction, or a commit record in the WAL, which the next launch would replay.
+   */
+  async function recoverConnection(): Promise<void> {
+    // SAVEPOINT opens a transaction if there is none, so ROLLBACK fails only for a real error.
+    await execute('SAVEPOINT recovery');
+    await execute('ROLLBACK');
+    needsRecovery = false;
+    // Reading must work while storage refuses writes. A failure sets needsRecovery again.
+    await execute('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => undefined);
+  }
+
+  function runExclusive<Result>(operation: () => Promise<Result>): Promise<Result> {
+    return mutex.runExclusive(async () => {
+      if (needsRecovery) {
+        await recoverConnection();
+      }
+      try {
+        return await operation();
+      } catch (error) {
+        if (needsRecovery) {
+          await recoverConnection().catch(() => undefined);
+        }
+        throw error;
+      }
+    });
+  }
 
   async function runTransaction<Result>(
     callback: (tx: Queryable) => Promise<Result>,
@@ -71,8 +103,8 @@ export function createDb(connection: SqliteConnection): Db {
   }
 
   return {
-    ...createQueryable((sql, parameters) => mutex.runExclusive(() => execute(sql, parameters))),
-    transaction: callback => mutex.runExclusive(() => runTransaction(callback)),
+    ...createQueryable((sql, parameters) => runExclusive(() => execute(sql, parameters))),
+    transaction: callback => runExclusive(() => runTransaction(callback)),
     close: () => mutex.runExclusive(() => connection.close()),
   };
 }
