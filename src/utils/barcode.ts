@@ -1,8 +1,10 @@
+import {collapseWhitespace} from './collapseWhitespace';
+
 const UPC_A_PATTERN = /^\d{12}$/;
 
 /** Returns the form in which a barcode is stored and looked up, or null for blank text. */
 export function normalizeBarcode(text: string): string | null {
-  const trimmed = text.trim();
+  const trimmed = collapseWhitespace(text);
   // Packaging prints the digits in groups, and people type them that way.
   const barcode = /^[\d\s]+$/.test(trimmed) ? trimmed.replace(/\s/g, '') : trimmed;
   if (barcode === '') {

@@ -22,6 +22,7 @@ describe('parseRupiah', () => {
     '100 ribu',
     '100K',
     ' 100.000\n',
+    '\u200eRp100.000\u200b',
   ])('parses %j as 100000', text => {
     expect(parseRupiah(text)).toBe(100_000);
   });
@@ -37,6 +38,8 @@ describe('parseRupiah', () => {
     '0.500',
     '1.000,000',
     '1.000.00',
+    '20.00',
+    'Rp5,00',
     '100.000,50',
     '1,5rb',
     '1.500rb',
@@ -46,6 +49,10 @@ describe('parseRupiah', () => {
     '9007199254740993',
   ])('returns null for %j', text => {
     expect(parseRupiah(text)).toBeNull();
+  });
+
+  it('accepts zero cents on an amount below 1,000', () => {
+    expect(parseRupiah('Rp500,00')).toBe(500);
   });
 
   it.each(['id', 'en'])('parses every amount that the app formats in %s', language => {

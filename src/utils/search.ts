@@ -1,4 +1,5 @@
 import type {Product, Student} from '../models/entities';
+import {collapseWhitespace} from './collapseWhitespace';
 
 /** Latin accents and Arabic vowel marks. */
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]|[\u064b-\u065f]/g;
@@ -12,12 +13,10 @@ export type SearchIndex<Item> = readonly {item: Item; key: string}[];
 
 /** Returns `text` without case, accents or surplus whitespace. */
 export function createSearchKey(text: string): string {
-  return text
+  return collapseWhitespace(text)
     .normalize('NFD')
     .replace(COMBINING_MARK_PATTERN, '')
     .replace(APOSTROPHE_PATTERN, "'")
-    .replace(/\s+/g, ' ')
-    .trim()
     .toLowerCase();
 }
 

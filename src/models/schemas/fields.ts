@@ -3,6 +3,7 @@
  * the entity's form schema converts text fields and then applies the same rules.
  */
 import {z} from 'zod';
+import {collapseWhitespace} from '../../utils/collapseWhitespace';
 import {parseRupiah, parseWholeNumber} from '../../utils/money';
 import {InvalidInputError} from '../errors';
 import type {ImageInput} from '../images';
@@ -36,14 +37,6 @@ export type ValidationKey =
 
 export function withMessage(key: ValidationKey): {error: ValidationKey} {
   return {error: key};
-}
-
-/** Also removes zero-width spaces and direction marks, which arrive with pasted text. */
-function collapseWhitespace(text: string): string {
-  return text
-    .replace(/[\u200b\u200e\u200f]/g, '')
-    .replace(/[\s\0]+/g, ' ')
-    .trim();
 }
 
 export function createTextRule(maxLength: number, key: ValidationKey): z.ZodString {
