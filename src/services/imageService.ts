@@ -2,8 +2,7 @@ import type {Queryable} from '../database/db';
 import type {ImageInput} from '../models/images';
 import {convertToStorageError} from '../utils/convertToStorageError';
 import type {ServiceContext} from './serviceContext';
-
-const IMAGE_DIRECTORY = 'images';
+import {IMAGES_DIRECTORY_NAME} from './storage/storageLayout';
 
 function getExtension(path: string): string {
   return path.slice(path.lastIndexOf('.') + 1).toLowerCase();
@@ -13,12 +12,12 @@ function getExtension(path: string): string {
 async function storePickedImage(context: ServiceContext, temporaryPath: string): Promise<string> {
   const {crypto, dataDirectory, files} = context;
   const hash = await crypto.sha256(temporaryPath);
-  const relativePath = `${IMAGE_DIRECTORY}/${hash}.${getExtension(temporaryPath)}`;
+  const relativePath = `${IMAGES_DIRECTORY_NAME}/${hash}.${getExtension(temporaryPath)}`;
   const finalPath = `${dataDirectory}/${relativePath}`;
   if (!(await files.pathExists(finalPath))) {
     // An interrupted copy must not remain under the final name, where it would be reused.
     const partialPath = `${finalPath}.partial`;
-    await files.createDirectory(`${dataDirectory}/${IMAGE_DIRECTORY}`);
+    await files.createDirectory(`${dataDirectory}/${IMAGES_DIRECTORY_NAME}`);
     await files.deletePath(partialPath);
     await files.copyFile(temporaryPath, partialPath);
     await files.movePath(partialPath, finalPath);
@@ -48,7 +47,7 @@ export async function listReferencedImagePaths(db: Queryable): Promise<string[]>
 
 export async function deleteUnreferencedImages(context: ServiceContext): Promise<void> {
   const {dataDirectory, db, files} = context;
-  const directory = `${dataDirectory}/${IMAGE_DIRECTORY}`;
+  const directory = `${dataDirectory}/${IMAGES_DIRECTORY_NAME}`;
   if (!(await files.pathExists(directory))) {
     return;
   }
@@ -56,7 +55,7 @@ export async function deleteUnreferencedImages(context: ServiceContext): Promise
   await db.transaction(async tx => {
     const referencedPaths = new Set(await listReferencedImagePaths(tx));
     for (const {name} of await files.listDirectory(directory)) {
-      if (!referencedPaths.has(`${IMAGE_DIRECTORY}/${name}`)) {
+      if (!referencedPaths.has(`${IMAGES_DIRECTORY_NAME}/${name}`)) {
         await files.deletePath(`${directory}/${name}`);
       }
     }
