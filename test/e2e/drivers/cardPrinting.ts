@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 import type {TFunction} from 'i18next';
-import {DEMO_PASSWORD} from '../../../dev/demoPassword';
+import {AdminUnlockDriver} from './adminUnlock';
 
 export class CardPrintingDriver {
   constructor(
@@ -12,8 +12,7 @@ export class CardPrintingDriver {
     const {page, t} = this;
     await page.getByRole('tab', {name: t('common.tabs.admin')}).click();
     await page.getByRole('button', {name: t('admin.areas.cards.description')}).click();
-    await page.getByLabel(t('auth.adminPassword')).fill(DEMO_PASSWORD);
-    await page.getByRole('button', {name: t('auth.unlock'), exact: true}).click();
+    await new AdminUnlockDriver(page, t).submitPassword();
     await page.getByRole('heading', {name: t('cards.title')}).waitFor();
   }
 

@@ -3,6 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {AppButton} from '../../../components/AppButton';
 import {AppText} from '../../../components/AppText';
+import {Card} from '../../../components/Card';
+import {Divider} from '../../../components/Divider';
 import {EmptyState} from '../../../components/EmptyState';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
@@ -68,7 +70,7 @@ interface CardPickerProps {
 
 export function CardPicker({students, preselection}: CardPickerProps): ReactElement {
   const {t} = useTranslation();
-  const {hasTwoColumns} = useLayout();
+  const {hasTwoColumns, isTablet, isPhoneLandscape} = useLayout();
   const selection = useStudentSelection(students, preselection);
   const [query, setQuery] = useState('');
   const [exportedStudents, setExportedStudents] = useState<Student[] | null>(null);
@@ -104,7 +106,16 @@ export function CardPicker({students, preselection}: CardPickerProps): ReactElem
             preview={!hasTwoColumns && query === '' && preview}
           />
         </View>
-        {hasTwoColumns && (
+        {isTablet && (
+          <View style={styles.column}>
+            <Card style={styles.panel}>
+              {preview}
+              <Divider />
+              {printAction}
+            </Card>
+          </View>
+        )}
+        {isPhoneLandscape && (
           <View style={styles.column}>
             <ScrollBody isCentered>{preview}</ScrollBody>
             <View style={styles.action}>{printAction}</View>
@@ -121,5 +132,6 @@ export function CardPicker({students, preselection}: CardPickerProps): ReactElem
 const styles = StyleSheet.create({
   columns: {flex: 1, flexDirection: 'row'},
   column: {flex: 1},
+  panel: {marginTop: SPACING.lg, marginRight: SPACING.lg, paddingTop: SPACING.xl},
   action: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg, gap: SPACING.sm},
 });

@@ -17,10 +17,10 @@ import {CardFace} from './CardFace';
 function usePreviewWidth(): number {
   const {width, height, isTablet, isPhoneLandscape} = useLayout();
   if (isTablet) {
-    return Math.min(width / 2 - 2 * SPACING.xl, 440);
+    return Math.min(width / 2 - 3 * SPACING.lg - SPACING.sm, 440);
   }
   // On a phone the preview is limited by the height that the list and the button need.
-  return isPhoneLandscape ? height * 0.6 : Math.min(height * 0.35, 300);
+  return isPhoneLandscape ? height * 0.51 : Math.min(height * 0.35, 300);
 }
 
 /** Memoized, because every keystroke and selection renders its parent. */
@@ -28,6 +28,7 @@ export const CardPreview = memo(function CardPreview({student}: {student: Studen
   const {t} = useTranslation();
   const styles = useStyles();
   const width = usePreviewWidth();
+  const {isPhoneLandscape} = useLayout();
   const {data: school, error: schoolError} = useSchool();
   const {data: [card] = [], error: cardError} = useDataQuery(
     ['cardPreview', student],
@@ -40,9 +41,11 @@ export const CardPreview = memo(function CardPreview({student}: {student: Studen
       <View style={[styles.frame, {width, height: (width * CARD.height) / CARD.width}]}>
         {school && card && <CardFace card={card} school={school} width={width} />}
       </View>
-      <AppText variant="caption" color="neutral" align="center">
-        {t('cards.format')}
-      </AppText>
+      {!isPhoneLandscape && (
+        <AppText variant="caption" color="neutral" align="center">
+          {t('cards.format')}
+        </AppText>
+      )}
       <ErrorBanner error={schoolError ?? cardError} />
     </View>
   );
