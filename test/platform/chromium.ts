@@ -2,7 +2,13 @@ import {existsSync} from 'node:fs';
 import {delimiter, join} from 'node:path';
 import type {LaunchOptions} from 'playwright-core';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** In order of preference. The headless shell opens a page in about half the time. */
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(delimiter);
@@ -19,5 +25,6 @@ function findChromium(): string {
 
 /** Playwright's default arguments already disable Chromium's background networking. */
 export function getChromiumLaunchOptions(): LaunchOptions {
-  return {executablePath: findChromium()};
+  // Hinting rounds glyph widths to whole pixels, which a phone does not do.
+  return {executablePath: findChromium(), args: ['--font-render-hinting=none']};
 }

@@ -1,0 +1,40 @@
+import {DEMO_PASSWORD} from '../../dev/demoPassword';
+import {CashierDriver} from './drivers/cashier';
+import {AdminUnlockDriver} from './drivers/adminUnlock';
+import {CashPaymentDriver} from './drivers/cashPayment';
+import {DashboardDriver} from './drivers/dashboard';
+import {ProductFormDriver} from './drivers/productForm';
+import {SetupWizardDriver} from './drivers/setupWizard';
+import {expect, test} from './support/fixtures';
+
+test('acceptance 1: a fresh install leads to an empty Dashboard', async ({openApp, page, t}) => {
+  await openApp({scenario: 'empty'});
+  const dashboard = new DashboardDriver(page, t);
+
+  await new SetupWizardDriver(page, t).completeWizard('Pondok Darul Ulum', DEMO_PASSWORD);
+
+  await expect(dashboard.getTodaySales()).toHaveText('Rp0');
+  await expect(dashboard.getTileCount('transactions')).toHaveText('0');
+  await expect(dashboard.getTileCount('students')).toHaveText('0');
+  await expect(dashboard.getTileCount('products')).toHaveText('0');
+  await expect(dashboard.getEmptyLowStock()).toBeVisible();
+});
+
+test('an admin gets from the wizard to a first sale', async ({openApp, page, t}) => {
+  await openApp({scenario: 'empty'});
+  const productForm = new ProductFormDriver(page, t);
+  const cashier = new CashierDriver(page, t);
+
+  await new SetupWizardDriver(page, t).completeWizard('Pondok Darul Ulum', DEMO_PASSWORD);
+  await page.getByRole('button', {name: 'Add a product'}).click();
+  await new AdminUnlockDriver(page, t).submitPassword();
+  await productForm.fillFields({name: 'Teh Botol', price: '4.000'});
+  await productForm.save();
+  await productForm.addFirstStock(10);
+  await cashier.open();
+  await cashier.addProduct('Teh Botol');
+  await cashier.startCashPayment();
+  await new CashPaymentDriver(page, t).confirm();
+
+  await expect(page.getByText('Payment received')).toBeVisible();
+});
