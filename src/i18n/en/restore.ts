@@ -3,7 +3,7 @@ export const restore = {
   undoTitle: 'Undo restore',
   options: {
     file: 'Restore from a backup file',
-    fileSubtitle: 'The file is checked before anything changes',
+    fileSubtitle: 'Checked before anything changes',
     undoSubtitle: 'Go back to the previous data, with {{sales}}',
   },
   intro: 'Choose the file whose name starts with canteen-backup. A renamed file works too.',
@@ -52,7 +52,7 @@ export const restore = {
     previous:
       'So will every other change that the previous data lacks. You can switch back from the Backup screen.',
   },
-  nothingRemoved: 'No sale or top-up will be removed',
+  nothingRemoved: 'No current sale or top-up will be removed',
   nothingRemovedMessage:
     'Products, stock, students and settings go back to how they were. You can undo this from the Backup screen.',
   otherSchool: 'This data belongs to another school',
@@ -62,7 +62,7 @@ export const restore = {
   cardKeyMessage: 'This data has a different card key. Only cards printed with that key will work.',
   invalidatedCards_one: '{{count, number}} student’s card will stop working',
   invalidatedCards_other: '{{count, number}} students’ cards will stop working',
-  invalidatedCardsMessage: 'Those students were added, renumbered or given a new card since.',
+  invalidatedCardsMessage: 'The restored data lacks the student, or has another card for them.',
   revivedCards_one: '{{count, number}} replaced card will work again',
   revivedCards_other: '{{count, number}} replaced cards will work again',
   revivedCardsMessage: 'Replace the lost cards again afterwards.',

@@ -56,12 +56,13 @@ export const backup: typeof english = {
   savedMessage: 'Jika folder itu ada di perangkat ini, salin juga filenya ke tempat lain.',
   shared: 'Cadangan dibagikan',
   sharedMessage: 'Simpan salinan itu sampai ada yang lebih baru.',
-  privacy: 'File ini berisi data santri dan kunci kartu. Jaga kerahasiaannya.',
+  privacy: 'Rahasiakan: file ini berisi data santri dan kunci kartu.',
   omitted_one: '{{count, number}} gambar tidak disertakan',
   omitted_other: '{{count, number}} gambar tidak disertakan',
   omittedMessage: 'Hilang atau rusak di perangkat ini. Semua data lainnya ada di cadangan.',
   share: 'Bagikan',
   save: 'Simpan ke folder',
+  exportAgain: 'Simpan salinan lain',
   shareQuestion: {
     title: 'Cadangan sudah terkirim?',
     message:

@@ -5,7 +5,7 @@ export const restore: typeof english = {
   undoTitle: 'Batalkan pemulihan',
   options: {
     file: 'Pulihkan dari file cadangan',
-    fileSubtitle: 'File diperiksa dulu sebelum data diubah',
+    fileSubtitle: 'Diperiksa dulu sebelum data diubah',
     undoSubtitle: 'Kembali ke data sebelumnya, berisi {{sales}}',
   },
   intro: 'Pilih file yang namanya diawali canteen-backup. File yang sudah diganti nama juga bisa.',
@@ -54,7 +54,7 @@ export const restore: typeof english = {
     previous:
       'Begitu juga perubahan lain yang tidak ada di data sebelumnya. Anda bisa kembali dari layar Cadangan.',
   },
-  nothingRemoved: 'Tidak ada transaksi atau isi saldo yang dihapus',
+  nothingRemoved: 'Transaksi dan isi saldo saat ini tetap utuh',
   nothingRemovedMessage:
     'Produk, stok, santri, dan pengaturan kembali seperti saat itu. Ini bisa dibatalkan dari layar Cadangan.',
   otherSchool: 'Data ini milik pondok lain',
@@ -64,7 +64,8 @@ export const restore: typeof english = {
   cardKeyMessage: 'Data ini memakai kunci kartu lain. Hanya kartu dengan kunci itu yang berlaku.',
   invalidatedCards_one: 'Kartu {{count, number}} santri tidak akan berlaku',
   invalidatedCards_other: 'Kartu {{count, number}} santri tidak akan berlaku',
-  invalidatedCardsMessage: 'Santri itu ditambahkan, berganti NIS, atau berganti kartu sesudahnya.',
+  invalidatedCardsMessage:
+    'Santrinya tidak ada di data yang dipulihkan, atau tercatat dengan kartu lain.',
   revivedCards_one: '{{count, number}} kartu yang sudah diganti akan berlaku lagi',
   revivedCards_other: '{{count, number}} kartu yang sudah diganti akan berlaku lagi',
   revivedCardsMessage: 'Setelah ini, ganti lagi kartu yang hilang itu.',

@@ -56,6 +56,16 @@ it.each([
   expect(await readLastBackupAt(app)).toBe(expected);
 });
 
+it('offers the same file again for another copy', async () => {
+  const app = await makeBackup();
+  await pressButton(app, 'Save to a folder');
+
+  await pressButton(app, 'Keep another copy');
+  await pressButton(app, 'Share');
+
+  expect(await screen.findByText('Backup shared')).toBeOnTheScreen();
+});
+
 it('reports a failed save and records nothing', async () => {
   const app = await makeBackup();
   app.platform.sharing.saveFile.mockRejectedValue(new Error('Injected'));

@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 import type {TFunction} from 'i18next';
-import {DEMO_PASSWORD} from '../../../dev/demoPassword';
 import type {AppDriver, DownloadedFile} from '../support/appDriver';
+import {AdminUnlockDriver} from './adminUnlock';
 import {DashboardDriver} from './dashboard';
 
 /** The Backup and Restore screens. */
@@ -18,8 +18,7 @@ export class BackupDriver {
   /** From the Dashboard, with a locked session. */
   async unlockAndOpen(): Promise<void> {
     await new DashboardDriver(this.page, this.t).openArea('backup');
-    await this.fillCurrentPassword(DEMO_PASSWORD);
-    await this.page.getByRole('button', {name: this.t('auth.unlock'), exact: true}).click();
+    await new AdminUnlockDriver(this.page, this.t).submitPassword();
   }
 
   async startBackup(): Promise<void> {

@@ -1,7 +1,7 @@
 import {screen, type UserEventInstance} from '@testing-library/react-native';
 import {randomUUID} from 'node:crypto';
 import {cpSync} from 'node:fs';
-import {DEMO_PASSWORD} from '../../../dev/demoPassword';
+import {submitAdminPassword} from '../adminActions';
 import type {TestPlatform} from '../createTestPlatform';
 
 interface RenderedApp {
@@ -20,8 +20,7 @@ export async function fillField({user}: RenderedApp, label: string, text: string
 /** From the Dashboard, with a locked session. */
 export async function openBackupScreen(app: RenderedApp): Promise<void> {
   await pressButton(app, 'Backup');
-  await fillField(app, 'Admin password', DEMO_PASSWORD);
-  await pressButton(app, 'Unlock');
+  await submitAdminPassword(app.user);
 }
 
 /** From the Backup screen, the wizard or the database error screen. */

@@ -45,7 +45,7 @@ export function BackupContents({backup}: {backup: Backup}): ReactElement {
         <View style={styles.fileText}>
           <AppText variant="captionStrong">{backup.fileName}</AppText>
           <AppText variant="caption" color="neutral">
-            {formatByteCount(t, backup.byteCount)}
+            {formatByteCount(t, backup.byteCount)} · {t('backup.privacy')}
           </AppText>
         </View>
       </Card>

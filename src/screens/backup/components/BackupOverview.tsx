@@ -28,11 +28,12 @@ function StatusSummary({status}: {status: BackupStatus}): ReactElement {
   const {t} = useTranslation();
   const {formatDateTime, formatNumber} = useFormatter();
   const {isOverdue, hasChanges, lastBackupAt, saleCount, topUpCount} = status;
+  const recentTone = hasChanges ? 'primary' : 'success';
   return (
     <>
       <StatusCard
         icon={isOverdue ? 'warning' : 'shield-checkmark'}
-        tone={isOverdue ? 'warning' : 'success'}
+        tone={isOverdue ? 'warning' : recentTone}
         title={describeBackupAge(t, status)}
         message={t(hasChanges || isOverdue ? 'backup.status.advice' : 'backup.status.upToDate')}
       />

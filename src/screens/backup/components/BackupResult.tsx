@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '../../../components/AppButton';
-import {AppText} from '../../../components/AppText';
 import {Banner} from '../../../components/Banner';
 import {ButtonGroup} from '../../../components/ButtonGroup';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
@@ -22,7 +21,14 @@ export function BackupResult({backup}: {backup: Backup}): ReactElement {
   const navigation = useNavigation();
   const {sharing} = usePlatform();
   const [status, setStatus] = useState<'ready' | 'shared' | 'saved'>('ready');
+  const [isExportOffered, setIsExportOffered] = useState(true);
   const [isAskingOutcome, setIsAskingOutcome] = useState(false);
+
+  function showCompletion(nextStatus: 'shared' | 'saved'): void {
+    setStatus(nextStatus);
+    setIsExportOffered(false);
+    setIsAskingOutcome(false);
+  }
 
   // One action serves both buttons, because the system shows one dialog at a time.
   const exportFile = useWriteAction(
@@ -31,14 +37,13 @@ export function BackupResult({backup}: {backup: Backup}): ReactElement {
       if (outcome === 'unknown') {
         setIsAskingOutcome(true);
       } else if (outcome !== 'cancelled') {
-        setStatus(outcome === 'saved' ? 'saved' : 'shared');
+        showCompletion(outcome === 'saved' ? 'saved' : 'shared');
       }
     },
   );
   const confirmShare = useWriteAction(async ({db}) => {
     await recordBackupExport(db, backup);
-    setStatus('shared');
-    setIsAskingOutcome(false);
+    showCompletion('shared');
   });
 
   const isExported = status !== 'ready';
@@ -47,7 +52,6 @@ export function BackupResult({backup}: {backup: Backup}): ReactElement {
       <AppButton
         label={t('backup.share')}
         icon="share-social-outline"
-        variant={isExported ? 'tinted' : 'primary'}
         isDisabled={exportFile.isPending}
         onPress={() => exportFile.run(shareBackup)}
       />
@@ -57,6 +61,16 @@ export function BackupResult({backup}: {backup: Backup}): ReactElement {
         variant="tinted"
         isDisabled={exportFile.isPending}
         onPress={() => exportFile.run(saveBackup)}
+      />
+    </ButtonGroup>
+  );
+  const completionButtons = (
+    <ButtonGroup>
+      <AppButton label={t('common.done')} onPress={navigation.goBack} />
+      <AppButton
+        label={t('backup.exportAgain')}
+        variant="tinted"
+        onPress={() => setIsExportOffered(true)}
       />
     </ButtonGroup>
   );
@@ -73,11 +87,7 @@ export function BackupResult({backup}: {backup: Backup}): ReactElement {
               message={t('backup.exportFailedMessage')}
             />
           ) : null}
-          {isExported ? (
-            <AppButton label={t('common.done')} onPress={navigation.goBack} />
-          ) : (
-            exportButtons
-          )}
+          {isExportOffered ? exportButtons : completionButtons}
         </>
       }>
       <ScrollBody>
@@ -88,10 +98,6 @@ export function BackupResult({backup}: {backup: Backup}): ReactElement {
           message={t(`backup.${status}Message`)}
         />
         <BackupContents backup={backup} />
-        <AppText variant="caption" color="neutral" align="center">
-          {t('backup.privacy')}
-        </AppText>
-        {isExported && exportButtons}
       </ScrollBody>
       {!isExported && <UnexportedBackupGuard />}
       {isAskingOutcome && (

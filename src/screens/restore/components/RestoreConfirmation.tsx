@@ -11,7 +11,6 @@ import {LockoutBanner} from '../../../components/LockoutBanner';
 import {PasswordField} from '../../../components/PasswordField';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
-import {ScrollBody} from '../../../components/ScrollBody';
 import {useDataStore} from '../../../context/DataContext';
 import {usePasswordGuard} from '../../../context/PasswordGuardContext';
 import {usePlatform} from '../../../context/PlatformContext';
@@ -27,6 +26,7 @@ import {
 import {WrongSourcePasswordError} from '../../../services/backup/errors';
 import type {RestorePlan} from '../../../services/backup/planRestore';
 import {describeStorageFailure} from '../../backup/backupMessages';
+import {ConfirmationBody} from './ConfirmationBody';
 import {RestoreSummary} from './RestoreSummary';
 
 function createPasswordsSchema(
@@ -54,7 +54,7 @@ export function RestoreConfirmation({title, plan}: RestoreConfirmationProps): Re
   const showToast = useShowToast();
   const {kind} = plan.source;
   const requiredNames = listRequiredPasswords(plan);
-  const {control, handleSubmit, setFocus} = useForm({
+  const {control, handleSubmit, setFocus, formState} = useForm({
     resolver: zodResolver(createPasswordsSchema(requiredNames)),
     defaultValues: {currentPassword: '', sourcePassword: ''},
   });
@@ -70,13 +70,14 @@ export function RestoreConfirmation({title, plan}: RestoreConfirmationProps): Re
   const isSourcePasswordWrong = restore.error instanceof WrongSourcePasswordError;
   const feedback = usePasswordFeedback(isSourcePasswordWrong ? null : restore.error);
   const {fieldError, otherError, isLockedOut} = feedback;
+  const isPasswordWrong = isSourcePasswordWrong || fieldError !== undefined;
+  const isPasswordMissing = Object.keys(formState.errors).length > 0;
 
-  // The fields can be below the visible area, and focusing one scrolls its error into view.
   useEffect(() => {
-    if (isSourcePasswordWrong || fieldError) {
+    if (isPasswordWrong) {
       setFocus(isSourcePasswordWrong ? 'sourcePassword' : 'currentPassword', {shouldSelect: true});
     }
-  }, [isSourcePasswordWrong, fieldError, setFocus]);
+  }, [isPasswordWrong, isSourcePasswordWrong, setFocus]);
 
   const submit = (): void => void handleSubmit(passwords => restore.run(passwords))();
   const fieldProps = {control, component: PasswordField, readOnly: isLockedOut};
@@ -101,7 +102,7 @@ export function RestoreConfirmation({title, plan}: RestoreConfirmationProps): Re
           />
         </>
       }>
-      <ScrollBody>
+      <ConfirmationBody hasFieldError={isPasswordWrong || isPasswordMissing}>
         <RestoreSummary plan={plan} />
         {requiredNames.includes('currentPassword') && (
           <FormField
@@ -121,7 +122,7 @@ export function RestoreConfirmation({title, plan}: RestoreConfirmationProps): Re
             error={isSourcePasswordWrong ? t('restore.wrongSourcePassword') : undefined}
           />
         )}
-      </ScrollBody>
+      </ConfirmationBody>
     </Screen>
   );
 }
