@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useBarSelection, type Bar} from '../hooks/useBarSelection';
 import {SPACING} from '../theme/metrics';
@@ -15,13 +15,19 @@ interface BarChartCardProps {
 /** A chart beneath its title and the value of its selected bar. */
 export function BarChartCard({title, bars}: BarChartCardProps): ReactElement {
   const selection = useBarSelection(bars);
+  // The value's box never shrinks, so the row does not rewrap and move the plot during a drag.
+  const [valueWidth, setValueWidth] = useState(0);
   return (
     <Card>
       <View style={styles.titleRow}>
         <AppText role="heading" variant="section">
           {title}
         </AppText>
-        <Badge label={selection.description} />
+        <View
+          onLayout={event => setValueWidth(Math.floor(event.nativeEvent.layout.width))}
+          style={[styles.value, {minWidth: valueWidth}]}>
+          <Badge label={selection.description} />
+        </View>
       </View>
       <BarChart label={title} bars={bars} selection={selection} />
     </Card>
@@ -33,7 +39,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: SPACING.xs,
   },
+  value: {marginLeft: 'auto', alignItems: 'flex-end'},
 });

@@ -23,15 +23,16 @@ import {LowStockSection} from './components/LowStockSection';
 function DashboardContent({summary}: {summary: DashboardSummary}): ReactElement {
   const {t} = useTranslation();
   const navigation = useRootNavigation();
-  const {isTablet} = useLayout();
+  const {isTablet, hasTwoColumns} = useLayout();
   const bars = useHourlyBars(summary.hours);
+  const firstSteps = <FirstSteps progress={summary.firstSteps} />;
   return (
     <ScrollBody>
       <Columns
         first={
           <>
             <CountTiles summary={summary} />
-            <FirstSteps progress={summary.firstSteps} />
+            {!hasTwoColumns && firstSteps}
             <BackupStatusBanner onPress={() => navigation.navigate('Backup')} />
             <AreaGrid />
             {isTablet && summary.saleCount > 0 && (
@@ -39,7 +40,12 @@ function DashboardContent({summary}: {summary: DashboardSummary}): ReactElement 
             )}
           </>
         }
-        second={<LowStockSection products={summary.lowStockProducts} />}
+        second={
+          <>
+            {hasTwoColumns && firstSteps}
+            <LowStockSection products={summary.lowStockProducts} />
+          </>
+        }
       />
     </ScrollBody>
   );

@@ -41,6 +41,8 @@ export function ReportsScreen(): ReactElement {
     QUERY_OPTIONS,
   );
   const query = tab === 'daily' ? dailyQuery : monthlyQuery;
+  // Placeholder data is the report of the period that was selected before.
+  const currentReport = query.isSuccess && !query.isPlaceholderData ? query.data : null;
   const share = useShareReport();
 
   function selectTab(nextTab: Tab): void {
@@ -55,9 +57,8 @@ export function ReportsScreen(): ReactElement {
   }
 
   function shareReport(): void {
-    // Placeholder data is the report of the period that was selected before.
-    if (query.data && !query.isPlaceholderData) {
-      share.run(query.data);
+    if (currentReport) {
+      share.run(currentReport);
     }
   }
 
@@ -70,7 +71,7 @@ export function ReportsScreen(): ReactElement {
       action={{
         icon: 'share-social-outline',
         label: t('reports.share'),
-        isDisabled: !query.isSuccess || share.isPending,
+        isDisabled: currentReport === null || share.isPending,
         onPress: shareReport,
       }}>
       <SegmentedControl

@@ -44,9 +44,9 @@ export class ReportsDriver {
     return this.page.getByRole('button', {name: this.t(`reports.${kind}.pick`)});
   }
 
-  /** `dayLabel` is such as `Sat, 9 Jan 2027`. A click opens that day's report. */
-  getDayRow(dayLabel: string): Locator {
-    return this.page.getByRole('button', {name: new RegExp(`^${dayLabel}`)});
+  /** A row of the monthly report. A click opens that day's report. */
+  getDayRow(dayOfMonth: number): Locator {
+    return this.page.getByRole('button', {name: new RegExp(`^\\w+, ${dayOfMonth} `)});
   }
 
   /** Its `aria-valuetext` describes the selected bar. */

@@ -23,7 +23,8 @@ export function DashboardHeader({today, summary}: DashboardHeaderProps): ReactEl
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const {formatDay} = useFormatter();
-  const {isPhoneLandscape} = useLayout();
+  const {isPhoneLandscape, isTablet, isWide} = useLayout();
+  const isLogoOnRail = isTablet && isWide;
   const school = useSchool().data;
   const logoUri = useImageUri(school?.logoPath ?? null);
   const todaySales = <TodaySales summary={summary} />;
@@ -36,7 +37,7 @@ export function DashboardHeader({today, summary}: DashboardHeaderProps): ReactEl
       ]}>
       <View style={[styles.content, isPhoneLandscape && styles.landscapeContent]}>
         <View style={styles.schoolRow}>
-          <SchoolLogo uri={logoUri} />
+          {!isLogoOnRail && <SchoolLogo uri={logoUri} />}
           <View style={styles.cell}>
             <AppText role="heading" variant="row" color="onFill" numberOfLines={2}>
               {school?.name}
