@@ -1,0 +1,112 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {renderApp} from '../../../test/helpers/renderApp';
+import {seedThreeDays} from '../../../test/helpers/salesSeeds';
+import {pressControl} from '../../../test/helpers/screenActions';
+
+const RECEIPT_NO_PATTERN = /\d{8}-\d{4}$/;
+const TODAY_RECEIPTS = ['20270110-0003', '20270110-0002', '20270110-0001'];
+
+async function openHistory() {
+  const app = await renderApp({seed: seedThreeDays});
+  await pressControl(app.user, 'tab', 'History');
+  await screen.findByText('3 transactions');
+  return app;
+}
+
+async function expectReceipts(expectedReceiptNos) {
+  await waitFor(() => {
+    const subtitles = screen.getAllByText(RECEIPT_NO_PATTERN).map(text => text.props.children);
+    expect(subtitles.map(subtitle => subtitle.split(' · ')[1])).toEqual(expectedReceiptNos);
+  });
+}
+
+async function searchReceipt(user, text) {
+  await user.paste(screen.getByLabelText('Search receipt number'), text);
+}
+
+it("lists today's sales with their count and total", async () => {
+  await openHistory();
+
+  await expectReceipts(TODAY_RECEIPTS);
+  expect(screen.getByRole('status')).toHaveTextContent('3 transactionsRp26,000');
+});
+
+it('ends a day after 23:59:59 and before 00:00:00', async () => {
+  const {user} = await openHistory();
+
+  await pressControl(user, 'button', 'Dates: Today');
+  await pressControl(user, 'radio', 'Yesterday');
+
+  await expectReceipts(['20270109-0001']);
+});
+
+it('filters by a picked date range', async () => {
+  const {user, pickDate} = await openHistory();
+
+  await pressControl(user, 'button', 'Dates: Today');
+  await pressControl(user, 'button', 'From');
+  await pickDate('2026-12-31');
+  await pressControl(user, 'button', 'To');
+  await pickDate('2027-01-09');
+  await pressControl(user, 'button', 'Done');
+
+  await expectReceipts(['20270109-0001', '20261231-0001']);
+});
+
+it('groups the sales by day', async () => {
+  const {user} = await openHistory();
+
+  await pressControl(user, 'button', 'Dates: Today');
+  await pressControl(user, 'radio', 'All dates');
+
+  expect(await screen.findByText('Saturday, 9 January 2027')).toBeOnTheScreen();
+  expect(screen.getByText('Thursday, 31 December 2026')).toBeOnTheScreen();
+});
+
+it('filters by payment method', async () => {
+  const {user} = await openHistory();
+
+  await pressControl(user, 'button', 'Payment method: All methods');
+  await pressControl(user, 'radio', 'Balance');
+
+  await expectReceipts(['20270110-0003', '20270110-0002']);
+  expect(await screen.findByRole('status')).toHaveTextContent('2 transactionsRp18,000');
+});
+
+it('offers every sale when the filters match none', async () => {
+  const {user} = await openHistory();
+  await pressControl(user, 'button', 'Dates: Today');
+  await pressControl(user, 'radio', 'Last month');
+  await pressControl(user, 'button', 'Payment method: All methods');
+  await pressControl(user, 'radio', 'Balance');
+
+  await pressControl(user, 'button', 'Show all');
+
+  expect(await screen.findByText('5 transactions')).toBeOnTheScreen();
+});
+
+it('finds a receipt from another day and payment method', async () => {
+  const {user} = await openHistory();
+  await pressControl(user, 'button', 'Payment method: All methods');
+  await pressControl(user, 'radio', 'Balance');
+
+  await searchReceipt(user, '20261231-0001');
+
+  await expectReceipts(['20261231-0001']);
+});
+
+it('explains the form of a receipt number when a search finds nothing', async () => {
+  const {user} = await openHistory();
+
+  await searchReceipt(user, '0003');
+
+  expect(await screen.findByText(/It begins with the date: 20270110-0001/)).toBeOnTheScreen();
+});
+
+it('moves on to the new day at midnight', async () => {
+  const {platform} = await openHistory();
+
+  platform.clock.setTime('2027-01-11T00:00:00+07:00');
+
+  expect(await screen.findByText('No sales yet today')).toBeOnTheScreen();
+});

@@ -1,0 +1,142 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {renderApp} from '../../../test/helpers/renderApp';
+import {seedThreeDays} from '../../../test/helpers/salesSeeds';
+import {pressControl, submitAdminPassword} from '../../../test/helpers/screenActions';
+
+async function openReports() {
+  const app = await renderApp({seed: seedThreeDays});
+  await pressControl(app.user, 'button', 'Reports');
+  await submitAdminPassword(app.user);
+  await screen.findByText('3 transactions');
+  return app;
+}
+
+/** Returns the element that a screen reader speaks as one: a label with its figures. */
+function getFigures(label) {
+  let element = screen.getByText(label).parent;
+  while (element.type !== 'View' || !element.props.accessible) {
+    element = element.parent;
+  }
+  return element;
+}
+
+describe('the daily report', () => {
+  it('splits turnover into cash and balance', async () => {
+    await openReports();
+
+    expect(getFigures('Turnover')).toHaveTextContent(/Rp26,000Cash Rp8,000Balance Rp18,000$/);
+  });
+
+  it('adds top-ups but not adjustments to the cash received', async () => {
+    await openReports();
+
+    expect(getFigures('Top-ups (1)')).toHaveTextContent(/Rp50,000$/);
+    expect(getFigures('Balance adjustments (1)')).toHaveTextContent(/−Rp1,500$/);
+    expect(getFigures('Cash received')).toHaveTextContent(/Rp58,000$/);
+  });
+
+  it('lists the top products', async () => {
+    await openReports();
+
+    expect(getFigures('Teh Botol')).toHaveTextContent(/5 soldRp20,000$/);
+  });
+
+  it('steps to the previous day', async () => {
+    const {user} = await openReports();
+
+    await pressControl(user, 'button', 'Previous day');
+
+    expect(await screen.findByText('23:00 · Rp4,000')).toBeOnTheScreen();
+  });
+
+  it('says so when a picked day has no sales', async () => {
+    const {user, pickDate} = await openReports();
+
+    await pressControl(user, 'button', /^Choose a date/);
+    await pickDate('2027-01-05');
+
+    expect(await screen.findByText('No sales on this day')).toBeOnTheScreen();
+  });
+
+  it('offers no day in the future', async () => {
+    const {user} = await openReports();
+
+    await pressControl(user, 'button', /^Choose a date/);
+
+    expect(screen.getByTestId('date-picker')).toHaveProp('maximumDay', '2027-01-10');
+    expect(screen.getByRole('button', {name: 'Next day'})).toBeDisabled();
+  });
+});
+
+describe('the monthly report', () => {
+  async function openMonthlyReport() {
+    const app = await openReports();
+    await pressControl(app.user, 'radio', 'Monthly');
+    await screen.findByText('4 transactions');
+    return app;
+  }
+
+  it('offers no month in the future', async () => {
+    await openMonthlyReport();
+
+    expect(screen.getByRole('button', {name: 'Next month'})).toBeDisabled();
+  });
+
+  it('steps back across the year end', async () => {
+    const {user} = await openMonthlyReport();
+
+    await pressControl(user, 'button', 'Previous month');
+
+    expect(await screen.findByText('Thu, 31 Dec · Rp20,000')).toBeOnTheScreen();
+  });
+
+  it('opens the daily report of a day', async () => {
+    const {user} = await openMonthlyReport();
+
+    await pressControl(user, 'button', 'Sat, 9 Jan');
+
+    expect(await screen.findByText('23:00 · Rp4,000')).toBeOnTheScreen();
+  });
+
+  it('is where Back leads from that day', async () => {
+    const {user} = await openMonthlyReport();
+    await pressControl(user, 'button', 'Sat, 9 Jan');
+
+    await pressControl(user, 'button', 'Back');
+
+    expect(await screen.findByRole('radio', {name: 'Monthly'})).toBeChecked();
+  });
+});
+
+describe('sharing', () => {
+  it('shows progress and blocks a second share while the PDF renders', async () => {
+    const {user, platform} = await openReports();
+    const renderPdf = platform.pdf.renderPdf.getMockImplementation();
+    let finishRender;
+    const renderGate = new Promise(resolve => (finishRender = resolve));
+    platform.pdf.renderPdf.mockImplementation(request => renderGate.then(() => renderPdf(request)));
+
+    await pressControl(user, 'button', 'Share PDF');
+
+    expect(await screen.findByText('Preparing the PDF')).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Share PDF'})).toBeDisabled();
+    finishRender();
+    await waitFor(() => expect(screen.queryByText('Preparing the PDF')).toBeNull());
+  });
+
+  it('shares the PDF on a retry after a failure', async () => {
+    const {user, platform} = await openReports();
+    platform.pdf.renderPdf.mockRejectedValueOnce(new Error('Render failed'));
+    await pressControl(user, 'button', 'Share PDF');
+    await screen.findByText('The PDF could not be shared');
+
+    await pressControl(user, 'button', 'Try again');
+
+    await waitFor(() =>
+      expect(platform.sharing.shareFiles).toHaveBeenCalledWith(
+        [expect.stringMatching(/daily-report-2027-01-10\.pdf$/)],
+        'application/pdf',
+      ),
+    );
+  });
+});
