@@ -1,4 +1,4 @@
-import {writeFileSync} from 'node:fs';
+import fs, {writeFileSync} from 'node:fs';
 import {createTestServices} from '../../test/helpers/createTestContext';
 import {openDb} from './db';
 
@@ -79,6 +79,19 @@ describe('storage errors', () => {
     await expect(result).rejects.toMatchObject({details: {failure: 'diskFull'}});
     await db.transaction(tx => tx.run(INSERT_NOTE, ['short']));
     expect(await listNotes()).toEqual(['short']);
+  });
+
+  it('keeps reading while the file system refuses writes', async () => {
+    await db.run(INSERT_NOTE, ['earlier']);
+    const writeSpy = jest.spyOn(fs, 'writeSync').mockImplementation(() => {
+      throw new Error('Injected failure of fs.writeSync');
+    });
+
+    const [write, read] = await Promise.allSettled([db.run(INSERT_NOTE, ['later']), listNotes()]);
+
+    writeSpy.mockRestore();
+    expect(write.reason).toMatchObject({details: {failure: 'io'}});
+    expect(read.value).toEqual(['earlier']);
   });
 
   it('reports a violated constraint', async () => {

@@ -2,7 +2,12 @@ import {pbkdf2Sync} from 'node:crypto';
 import {DEMO_PASSWORD, OTHER_PASSWORD} from '../../dev/demoPassword';
 import {createTestContext} from '../../test/helpers/createTestContext';
 import {createTestSchool} from '../../test/helpers/factories';
-import {InvalidInputError, LockedOutError, WrongPasswordError} from '../models/errors';
+import {
+  InvalidInputError,
+  LockedOutError,
+  StorageError,
+  WrongPasswordError,
+} from '../models/errors';
 import {changePassword, createPasswordGuard, getPasswordCredentials} from './passwordService';
 import {openDeviceDb} from './storage/deviceDb';
 
@@ -100,6 +105,12 @@ describe('createPasswordGuard', () => {
     context.clock.advanceTime(50_000);
 
     expect(await createPasswordGuard(dependencies).getLockoutSeconds()).toBe(60);
+  });
+
+  it('refuses the correct password when the attempt cannot be counted', async () => {
+    await dependencies.deviceDb.run('PRAGMA query_only = ON');
+
+    await expect(guard.verifyPassword(credentials, DEMO_PASSWORD)).rejects.toThrow(StorageError);
   });
 
   it('counts an attempt whose hash never completes', async () => {
