@@ -30,7 +30,7 @@ export function ScanFrame({color, isSquare}: ScanFrameProps): ReactElement {
 
 const styles = StyleSheet.create({
   frame: {width: 264, height: 176, minHeight: CORNER_SIZE * 2, flexShrink: 1},
-  squareFrame: {width: 224, height: 224},
+  squareFrame: {width: 200, height: 200},
   corner: {
     position: 'absolute',
     width: CORNER_SIZE,

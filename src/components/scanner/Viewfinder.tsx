@@ -2,6 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {usePlatform} from '../../context/PlatformContext';
+import {useLayout} from '../../hooks/useLayout';
 import type {CodeKind} from '../../platform/types';
 import {DARK_PALETTE, FIXED_COLORS, type Tone} from '../../theme/colors';
 import {CONTENT_WIDTHS, RADII, SPACING} from '../../theme/metrics';
@@ -28,6 +29,7 @@ export interface ViewfinderProps {
 /** The camera library applies the torch and the front camera only after it has mounted. */
 export function Viewfinder({codeKinds, hint, feedback, onReadCode}: ViewfinderProps): ReactElement {
   const {t} = useTranslation();
+  const {isPhoneLandscape} = useLayout();
   const {ScannerView} = usePlatform();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isFrontCamera, setIsFrontCamera] = useState(false);
@@ -52,7 +54,7 @@ export function Viewfinder({codeKinds, hint, feedback, onReadCode}: ViewfinderPr
             isSquare={!codeKinds.includes('barcode')}
           />
         </View>
-        <View style={styles.messageArea}>
+        <View style={isPhoneLandscape ? styles.sideMessageArea : styles.messageArea}>
           {feedback ? (
             <Banner {...feedback} />
           ) : (
@@ -98,6 +100,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     justifyContent: 'flex-end',
   },
+  sideMessageArea: {position: 'absolute', left: SPACING.lg, bottom: SPACING.lg, width: '30%'},
   hint: {
     alignSelf: 'center',
     overflow: 'hidden',

@@ -8,7 +8,7 @@ export const payment = {
   confirm: 'Confirm payment',
   balanceTitle: 'Balance Payment',
   balanceCheckTitle: 'Balance Check',
-  scanHint: 'Point at the QR code on the student card',
+  scanHint: 'Point at the student card',
   typeStudentNo: 'Type student number',
   typeStudentNoMessage: 'Paying without the card needs the admin password.',
   studentNo: 'Student number',

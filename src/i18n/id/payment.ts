@@ -10,7 +10,7 @@ export const payment: typeof english = {
   confirm: 'Konfirmasi pembayaran',
   balanceTitle: 'Bayar dengan Saldo',
   balanceCheckTitle: 'Cek Saldo',
-  scanHint: 'Arahkan ke kode QR di kartu santri',
+  scanHint: 'Arahkan ke kartu santri',
   typeStudentNo: 'Ketik NIS',
   typeStudentNoMessage: 'Membayar tanpa kartu memerlukan password admin.',
   studentNo: 'NIS',

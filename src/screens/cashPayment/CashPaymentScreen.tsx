@@ -90,7 +90,7 @@ export function CashPaymentScreen(): ReactElement {
             style={styles.keysColumn}
             contentContainerStyle={styles.keys}>
             {quickAmounts}
-            {keypad}
+            <View style={styles.keypadColumn}>{keypad}</View>
           </ScrollView>
         </View>
       </Screen>
@@ -121,6 +121,7 @@ const styles = StyleSheet.create({
   },
   amountsColumn: {flex: 4, gap: SPACING.sm},
   keysColumn: {flex: 5},
+  keypadColumn: {flex: 1},
   stack: {gap: SPACING.sm},
   keys: {flexGrow: 1, flexDirection: 'row', gap: SPACING.md},
 });

@@ -3,7 +3,7 @@ import {useLayout} from '../../hooks/useLayout';
 
 const PANEL_WIDTHS = {narrow: 320, wide: 390};
 const MIN_TILE_WIDTHS = {phone: 104, phoneLandscape: 130, tablet: 156};
-const IMAGE_HEIGHTS = {phone: 68, phoneLandscape: 52, tablet: 112};
+const IMAGE_HEIGHTS = {phone: 68, phoneLandscape: 64, tablet: 112};
 const MIN_COLUMN_COUNT = 2;
 
 interface CashierLayout {

@@ -74,10 +74,10 @@ export function ChargeSummary({student, refusal, checkout}: ChargeSummaryProps):
   return (
     <ScrollBody>
       <View style={isPhoneLandscape ? styles.columns : styles.stack}>
-        <View style={isPhoneLandscape && styles.column}>
+        <View style={isPhoneLandscape && styles.studentColumn}>
           <StudentCard student={student} />
         </View>
-        <View style={isPhoneLandscape ? styles.column : styles.stack}>
+        <View style={isPhoneLandscape ? styles.figuresColumn : styles.stack}>
           {figures}
           {outcome}
         </View>
@@ -99,7 +99,8 @@ export function ChargeSummarySkeleton(): ReactElement {
 const styles = StyleSheet.create({
   stack: {gap: SPACING.md},
   columns: {marginVertical: -SPACING.sm, flexDirection: 'row', gap: SPACING.md},
-  column: {flex: 1, gap: SPACING.sm},
+  studentColumn: {flex: 2},
+  figuresColumn: {flex: 3, gap: SPACING.xs},
   stackedCard: {paddingVertical: SPACING.xl, alignItems: 'center'},
   stackedNames: {alignSelf: 'stretch'},
   inlineCard: {flexGrow: 1, flexDirection: 'row', alignItems: 'center'},

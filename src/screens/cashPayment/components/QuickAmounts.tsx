@@ -61,7 +61,7 @@ const GAP = SPACING.xs + 2;
 
 const styles = StyleSheet.create({
   grid: {gap: GAP},
-  verticalGrid: {flex: 0.7},
+  verticalGrid: {width: '40%'},
   row: {flexGrow: 1, flexDirection: 'row', gap: GAP},
   cell: {flex: 1},
   // Spans two cells and the gap between them.

@@ -1,0 +1,115 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {
+  addProduct,
+  countSales,
+  findCartSummary,
+  pressButton,
+  renderCashier,
+  seedCanteen,
+} from '../../test/helpers/cashierActions';
+import type {SqliteConnection} from '../platform/types';
+
+/** The cart holds three Teh Botol, for Rp12,000. */
+async function openCashPayment() {
+  const app = await renderCashier(seedCanteen);
+  await addProduct('Teh Botol', 3);
+  await pressButton('Cash');
+  await screen.findByText('Cash Payment');
+  return app;
+}
+
+function interceptCommit(connection: SqliteConnection, beforeCommit: () => Promise<void>): void {
+  const execute = connection.execute.bind(connection);
+  jest.spyOn(connection, 'execute').mockImplementation(async (sql, parameters) => {
+    if (sql === 'COMMIT') {
+      await beforeCommit();
+    }
+    return execute(sql, parameters);
+  });
+}
+
+test('Confirm pressed twice at once records one sale', async () => {
+  const {readData} = await openCashPayment();
+  const confirmButton = screen.getByRole('button', {name: 'Confirm payment'});
+
+  await act(async () => {
+    fireEvent.press(confirmButton);
+    fireEvent.press(confirmButton);
+  });
+
+  await screen.findByText('Payment received');
+  expect(await readData(countSales)).toBe(1);
+});
+
+test('after a sale, the payment screen has left the stack', async () => {
+  await openCashPayment();
+
+  await pressButton('Confirm payment');
+
+  await screen.findByText('Payment received');
+  expect(screen.queryByText('Cash Payment', {includeHiddenElements: true})).toBeNull();
+});
+
+test('Back during the write still leads to the receipt', async () => {
+  const {connection} = await openCashPayment();
+  let allowCommit = () => {};
+  const commitGate = new Promise<void>(resolve => (allowCommit = resolve));
+  interceptCommit(connection, () => commitGate);
+
+  await pressButton('Confirm payment');
+  await pressButton('Back');
+  allowCommit();
+
+  expect(await screen.findByText('Payment received')).toBeOnTheScreen();
+});
+
+test('a full disk shows the cause, records nothing and keeps the cart', async () => {
+  const {connection, readData} = await openCashPayment();
+  interceptCommit(connection, () => Promise.reject(new Error('database or disk is full')));
+
+  await pressButton('Confirm payment');
+
+  expect(await screen.findByText(/^Device storage is full/)).toBeOnTheScreen();
+  expect(await readData(countSales)).toBe(0);
+  await pressButton('Back');
+  expect(await findCartSummary('3 items, Rp12,000')).toBeOnTheScreen();
+});
+
+test('a changed price records nothing, and the cart shows the new total', async () => {
+  const {connection, readData} = await openCashPayment();
+  await connection.execute('UPDATE Product SET price = 5000', []);
+
+  await pressButton('Confirm payment');
+
+  expect(await screen.findByText(/now Rp15,000 instead of Rp12,000/)).toBeOnTheScreen();
+  expect(await screen.findByText('Rp5,000 · Rp15,000')).toBeOnTheScreen();
+  expect(await readData(countSales)).toBe(0);
+});
+
+test.each([
+  ['stock = 2', 'Only 2 in stock'],
+  ['active = 0', 'Teh Botol is no longer for sale'],
+  ['id = id + 10', 'A product in the cart has been deleted'],
+])('after the change %s, the cart says: %s', async (assignment, message) => {
+  const {connection} = await openCashPayment();
+  await connection.execute('DELETE FROM StockMovement', []);
+  await connection.execute(`UPDATE Product SET ${assignment}`, []);
+
+  await pressButton('Confirm payment');
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('one tap reduces a refused cart to the stock, and it can then be sold', async () => {
+  const {connection, readData} = await openCashPayment();
+  await connection.execute('UPDATE Product SET stock = 2', []);
+  await pressButton('Confirm payment');
+
+  await pressButton('Keep what is available');
+  await screen.findByLabelText('Quantity of Teh Botol: 2');
+  await pressButton('Cash');
+  await pressButton('Confirm payment');
+
+  await screen.findByText('Payment received');
+  expect(await readData(countSales)).toBe(1);
+});
