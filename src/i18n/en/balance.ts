@@ -5,7 +5,7 @@ export const balance = {
   newBalance: 'New balance',
   topUp: {
     title: 'Top-up',
-    notePlaceholder: 'Such as January allowance',
+    notePlaceholder: 'e.g. January allowance',
     confirm: 'Confirm top-up',
     recorded: 'Top-up recorded',
   },
@@ -15,7 +15,7 @@ export const balance = {
     subtract: 'Subtract',
     wholeBalance: 'Whole balance',
     reason: 'Reason',
-    reasonPlaceholder: 'Such as charged twice',
+    reasonPlaceholder: 'e.g. charged twice',
     exceedsBalance: 'The balance cannot go below zero. Subtract at most {{balance, rupiah}}.',
     confirm: 'Confirm adjustment',
     recorded: 'Adjustment recorded',

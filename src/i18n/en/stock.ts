@@ -3,7 +3,7 @@ export const stock = {
   directions: {in: 'Stock in', out: 'Stock out', sale: 'Sale'},
   quantity: 'Quantity',
   stockAfter: 'Stock after',
-  notePlaceholder: {in: 'Such as the supplier', out: 'Such as expired or damaged'},
+  notePlaceholder: {in: 'e.g. supplier name', out: 'e.g. expired or damaged'},
   confirm: {in: 'Add stock', out: 'Remove stock'},
   recorded: '{{name}} now has {{stock, number}} in stock',
   emptyTitle: 'No stock history yet',

@@ -6,7 +6,6 @@ import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
 import {ChipRow} from '../../components/ChipRow';
 import {FormField} from '../../components/FormField';
-import {MoneyField} from '../../components/MoneyField';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {useFormAction} from '../../hooks/useFormAction';
 import {useFormatter} from '../../hooks/useFormatter';
@@ -14,6 +13,7 @@ import {adjustmentFormSchema, type AdjustmentFormValues} from '../../models/sche
 import type {RootScreenProps} from '../../navigation/routes';
 import {adjustBalance} from '../../services/balanceService';
 import {findDebitError} from '../../services/paymentRules';
+import {AmountField} from './AmountField';
 import {BalanceEntryFlow, type BalanceFormProps} from './BalanceEntryFlow';
 import {BalanceFormLayout} from './BalanceFormLayout';
 
@@ -58,7 +58,7 @@ function AdjustmentForm({student, onRecorded}: BalanceFormProps): ReactElement {
         <FormField
           control={control}
           name="amount"
-          component={MoneyField}
+          component={AmountField}
           label={t('balance.amount')}
           error={exceedsBalance ? t('balance.adjustment.exceedsBalance', {balance}) : undefined}
           onNext={() => setFocus('note')}

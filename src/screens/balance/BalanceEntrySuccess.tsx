@@ -19,6 +19,9 @@ import type {BalanceEntry, Student} from '../../models/entities';
 import {useRootNavigation} from '../../navigation/useRootNavigation';
 import {SPACING} from '../../theme/metrics';
 import type {BalanceEntryKind} from './BalanceFormLayout';
+import {useHasElapsed} from './useHasElapsed';
+
+const DOUBLE_TAP_MILLISECONDS = 400;
 
 interface BalanceEntrySuccessProps {
   kind: BalanceEntryKind;
@@ -34,13 +37,17 @@ export function BalanceEntrySuccess({
   const {t} = useTranslation();
   const navigation = useRootNavigation();
   const {formatRupiah, formatSignedRupiah} = useFormatter();
+  // Done replaces Confirm. A double tap must not close the result unseen, which invites a repeat.
+  const canClose = useHasElapsed(DOUBLE_TAP_MILLISECONDS);
   const heading = t(`balance.${kind}.recorded`);
   useAnnouncement(`${heading}. ${t('balance.newBalance')} ${formatRupiah(entry.balanceAfter)}`);
 
   return (
     <Screen
       header={<ScreenHeader title={t(`balance.${kind}.title`)} />}
-      footer={<AppButton label={t('common.done')} onPress={navigation.goBack} />}>
+      footer={
+        <AppButton label={t('common.done')} isDisabled={!canClose} onPress={navigation.goBack} />
+      }>
       <ScrollBody>
         <Columns
           first={

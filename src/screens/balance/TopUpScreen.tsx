@@ -6,7 +6,6 @@ import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
 import {FormField} from '../../components/FormField';
-import {MoneyField} from '../../components/MoneyField';
 import {useFormAction} from '../../hooks/useFormAction';
 import {useFormatter} from '../../hooks/useFormatter';
 import {topUpFormSchema} from '../../models/schemas/balance';
@@ -14,6 +13,7 @@ import type {RootScreenProps} from '../../navigation/routes';
 import {topUpBalance} from '../../services/balanceService';
 import {SPACING} from '../../theme/metrics';
 import {InactiveStudentBanner} from '../students/InactiveStudentBanner';
+import {AmountField} from './AmountField';
 import {BalanceEntryFlow, type BalanceFormProps} from './BalanceEntryFlow';
 import {BalanceFormLayout} from './BalanceFormLayout';
 
@@ -47,7 +47,7 @@ function TopUpForm({student, onRecorded}: BalanceFormProps): ReactElement {
           <FormField
             control={control}
             name="amount"
-            component={MoneyField}
+            component={AmountField}
             label={t('balance.amount')}
             onNext={() => setFocus('note')}
           />

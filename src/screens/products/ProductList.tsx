@@ -55,7 +55,7 @@ export function ProductList(selectionProps: SelectionProps<Product>): ReactEleme
           {FILTERS.map(({name, labelKey}) => (
             <Chip
               key={name}
-              label={`${t(labelKey)} ${formatNumber(groups[name].length)}`}
+              label={`${t(labelKey)} (${formatNumber(groups[name].length)})`}
               isSelected={name === filter}
               onPress={() => setFilter(name)}
             />
