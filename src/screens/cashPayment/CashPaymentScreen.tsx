@@ -43,7 +43,7 @@ export function CashPaymentScreen(): ReactElement {
         isCompact={isCompact}
         onChangeText={text => changeEntry(createTextEntry(text))}
       />
-      <ChangeBanner total={total} tendered={tendered} />
+      {error ? <ErrorBanner error={error} /> : <ChangeBanner total={total} tendered={tendered} />}
     </>
   );
   const quickAmounts = (
@@ -60,18 +60,15 @@ export function CashPaymentScreen(): ReactElement {
       onPressKey={key => changeEntry(currentEntry => applyKeypadKey(currentEntry, key))}
     />
   );
-  const confirmation = (
-    <>
-      <ErrorBanner error={error} />
-      <AppButton
-        label={t('payment.confirm')}
-        icon="checkmark-circle"
-        variant="cash"
-        isDisabled={!canConfirm}
-        isLoading={isPending}
-        onPress={() => canConfirm && confirmPayment({method: 'cash', tendered})}
-      />
-    </>
+  const confirmButton = (
+    <AppButton
+      label={t('payment.confirm')}
+      icon="checkmark-circle"
+      variant="cash"
+      isDisabled={!canConfirm}
+      isLoading={isPending}
+      onPress={() => canConfirm && confirmPayment({method: 'cash', tendered})}
+    />
   );
   const header = <ScreenHeader title={t('payment.cashTitle')} />;
 
@@ -83,21 +80,20 @@ export function CashPaymentScreen(): ReactElement {
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.stack}>
               {amounts}
             </ScrollView>
-            {confirmation}
+            {confirmButton}
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.keysColumn}
-            contentContainerStyle={styles.keys}>
-            {quickAmounts}
-            <View style={styles.keypadColumn}>{keypad}</View>
-          </ScrollView>
+          <View style={styles.keysColumn}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.keys}>
+              {quickAmounts}
+              <View style={styles.keypadColumn}>{keypad}</View>
+            </ScrollView>
+          </View>
         </View>
       </Screen>
     );
   }
   return (
-    <Screen header={header} footer={confirmation}>
+    <Screen header={header} footer={confirmButton}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, isCompact && styles.compactContent]}>

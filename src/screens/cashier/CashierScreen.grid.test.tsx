@@ -1,4 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {submitAdminPassword} from '../../../test/helpers/adminActions';
 import {
   addProduct,
   findCartSummary,
@@ -74,6 +75,20 @@ test('a sale updates the stock without reloading the products', async () => {
   const statements = execute.mock.calls.map(([sql]) => sql);
   expect(statements).toContain('COMMIT');
   expect(statements).not.toContain('SELECT * FROM Product');
+});
+
+test('stock that the admin adds appears on the tile', async () => {
+  const {user} = await renderCashier(seedCanteen);
+  await findTile('Teh Botol');
+  await openTab('Dashboard');
+  await pressButton(/Teh Botol/);
+  await submitAdminPassword(user);
+  fireEvent.changeText(await screen.findByLabelText('Quantity'), '10');
+  await pressButton('Add stock');
+
+  await openTab('Cashier');
+
+  expect(await screen.findByLabelText('Teh Botol, Rp4,000, 14 in stock')).toBeOnTheScreen();
 });
 
 test.each(['CAFE', '99123'])('the search %s finds Café by name or barcode', async text => {

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -32,14 +32,28 @@ export function CartPanel({width}: {width: number}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const hasLines = useCartSelector(state => state.lines.length > 0);
+  const lineCount = useCartSelector(state => state.lines.length);
+  const scrollRef = useRef<ScrollView>(null);
+  const previousLineCountRef = useRef(lineCount);
+
+  function revealNewLine(): void {
+    if (lineCount > previousLineCountRef.current) {
+      scrollRef.current?.scrollToEnd();
+    }
+    previousLineCountRef.current = lineCount;
+  }
+
   return (
     <View role="region" aria-label={t('cashier.cart')} style={{width: width + insets.right}}>
       <View style={[styles.statusBarGround, {height: insets.top}]} />
       <View style={[styles.panel, {paddingRight: insets.right, paddingBottom: insets.bottom}]}>
         <CartHeader />
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {hasLines ? <CartLines width={width} /> : <EmptyCart />}
+        <ScrollView
+          ref={scrollRef}
+          onContentSizeChange={revealNewLine}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={lineCount === 0 && styles.emptyContent}>
+          {lineCount > 0 ? <CartLines width={width} /> : <EmptyCart />}
         </ScrollView>
         <CartFooter />
       </View>
@@ -56,5 +70,5 @@ const useStyles = createStylesHook(colors => ({
     borderLeftColor: colors.border,
     backgroundColor: colors.card,
   },
-  content: {flexGrow: 1},
+  emptyContent: {flexGrow: 1},
 }));
