@@ -2,6 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {Keyboard} from 'react-native';
+import {useLayout} from '../hooks/useLayout';
 import {AppButton} from './AppButton';
 import {EmptyState} from './EmptyState';
 import type {IconName} from './Icon';
@@ -54,11 +55,13 @@ export function SearchListScreen<Item extends {id: number}>({
   addAction,
 }: SearchListScreenProps<Item>): ReactElement {
   const isFocused = useIsFocused();
+  const {isPhoneLandscape} = useLayout();
   const [searchText, setSearchText] = useState('');
   const [isScanning, setIsScanning] = useState(false);
   const isSearching = searchText !== '';
   const matches = findMatches(searchText);
   const hasItems = Boolean(query.data?.length);
+  const canAdd = hasItems && !isPicker;
   const addButton = {...addAction, icon: 'add' as const};
 
   function selectItem(item: Item): void {
@@ -88,7 +91,7 @@ export function SearchListScreen<Item extends {id: number}>({
   return (
     <Screen
       header={
-        <ScreenHeader title={title}>
+        <ScreenHeader title={title} action={canAdd && isPhoneLandscape ? addButton : undefined}>
           <SearchField
             placeholder={searchPlaceholder}
             value={searchText}
@@ -98,7 +101,8 @@ export function SearchListScreen<Item extends {id: number}>({
           />
         </ScreenHeader>
       }
-      footer={hasItems && !isPicker && <AppButton {...addButton} />}>
+      // In landscape a footer would leave a phone no room for rows.
+      footer={canAdd && !isPhoneLandscape && <AppButton {...addButton} />}>
       <QueryContent query={query}>
         {() => (
           <RowList

@@ -5,7 +5,6 @@ import {AmountBanner} from '../../components/AmountBanner';
 import {AppButton} from '../../components/AppButton';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
-import {Columns} from '../../components/Columns';
 import {DetailRow} from '../../components/DetailRow';
 import {RowGroup} from '../../components/RowGroup';
 import {Screen} from '../../components/Screen';
@@ -14,11 +13,13 @@ import {ScrollBody} from '../../components/ScrollBody';
 import {SuccessMark} from '../../components/SuccessMark';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useFormatter} from '../../hooks/useFormatter';
+import {useLayout} from '../../hooks/useLayout';
 import {describeStudent} from '../../i18n/describeStudent';
 import type {BalanceEntry, Student} from '../../models/entities';
 import {useRootNavigation} from '../../navigation/useRootNavigation';
 import {SPACING} from '../../theme/metrics';
 import type {BalanceEntryKind} from './BalanceFormLayout';
+import {LandscapeColumns} from './LandscapeColumns';
 import {useHasElapsed} from './useHasElapsed';
 
 const DOUBLE_TAP_MILLISECONDS = 400;
@@ -36,6 +37,7 @@ export function BalanceEntrySuccess({
 }: BalanceEntrySuccessProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useRootNavigation();
+  const {isPhoneLandscape} = useLayout();
   const {formatRupiah, formatSignedRupiah} = useFormatter();
   // Done replaces Confirm. A double tap must not close the result unseen, which invites a repeat.
   const canClose = useHasElapsed(DOUBLE_TAP_MILLISECONDS);
@@ -44,15 +46,16 @@ export function BalanceEntrySuccess({
 
   return (
     <Screen
+      contentWidth={isPhoneLandscape ? 'wide' : 'form'}
       header={<ScreenHeader title={t(`balance.${kind}.title`)} />}
       footer={
         <AppButton label={t('common.done')} isDisabled={!canClose} onPress={navigation.goBack} />
       }>
       <ScrollBody>
-        <Columns
+        <LandscapeColumns
           first={
             <Card style={styles.summary}>
-              <SuccessMark />
+              <SuccessMark size={isPhoneLandscape ? 48 : 72} />
               <AppText role="heading" variant="title" align="center">
                 {heading}
               </AppText>
@@ -87,5 +90,5 @@ export function BalanceEntrySuccess({
 }
 
 const styles = StyleSheet.create({
-  summary: {flexGrow: 1, alignItems: 'center', gap: SPACING.xs},
+  summary: {alignItems: 'center', gap: SPACING.xs},
 });

@@ -8,10 +8,12 @@ import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollBody} from '../../components/ScrollBody';
 import {UnsavedChangesGuard} from '../../components/UnsavedChangesGuard';
 import type {Action} from '../../hooks/useAction';
+import {useLayout} from '../../hooks/useLayout';
 import type {Student} from '../../models/entities';
 import {InsufficientBalanceError} from '../../models/errors';
 import {StudentRow} from '../students/StudentRow';
 import {BalancePreview} from './BalancePreview';
+import {LandscapeColumns} from './LandscapeColumns';
 
 /** A key of the `balance` translations. */
 export type BalanceEntryKind = 'topUp' | 'adjustment';
@@ -37,9 +39,11 @@ export function BalanceFormLayout({
   children,
 }: BalanceFormLayoutProps): ReactElement {
   const {t} = useTranslation();
+  const {isPhoneLandscape} = useLayout();
   const isShownAtField = save.error instanceof InsufficientBalanceError;
   return (
     <Screen
+      contentWidth={isPhoneLandscape ? 'wide' : 'form'}
       header={<ScreenHeader title={t(`balance.${kind}.title`)} />}
       footer={
         <>
@@ -57,10 +61,14 @@ export function BalanceFormLayout({
         </>
       }>
       <ScrollBody>
-        <RowGroup>
-          <StudentRow student={student} />
-        </RowGroup>
-        {children}
+        <LandscapeColumns
+          first={
+            <RowGroup>
+              <StudentRow student={student} />
+            </RowGroup>
+          }
+          second={children}
+        />
       </ScrollBody>
       <UnsavedChangesGuard hasChanges={hasChanges} isSaving={save.isPending} />
     </Screen>
