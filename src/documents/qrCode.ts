@@ -6,13 +6,13 @@ export const QR_ERROR_CORRECTION_LEVEL = 'M';
 
 /**
  * A payload is ciphertext, so no segmentation shortens it and every mask pattern suits it. The
- * library's search for both would take about 30 times as long as the encoding itself.
+ * library's search for both would take about 10 times as long as the encoding itself.
  */
 function createMatrix(payload: string): BitMatrix {
   const data = Uint8Array.from(payload, character => character.charCodeAt(0));
   return create([{mode: 'byte', data}], {
     errorCorrectionLevel: QR_ERROR_CORRECTION_LEVEL,
-    maskPattern: 2,
+    maskPattern: 0,
   }).modules;
 }
 

@@ -27,7 +27,7 @@ async function sellForCash(page: Page, t: TFunction): Promise<void> {
   const cashier = await fillCart(page, t, ['Teh Botol', 'Teh Botol', 'Nasi Kuning', 'Donat']);
   await cashier.startCashPayment();
   const payment = new CashPaymentDriver(page, t);
-  await payment.chooseQuickAmount(20_000);
+  await payment.typeAmount('20000');
   await payment.confirm();
 }
 

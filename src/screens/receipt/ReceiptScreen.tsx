@@ -46,7 +46,7 @@ function SummaryColumn({sale, isReprint}: RootRoutes['Receipt']): ReactElement {
 export function ReceiptScreen({navigation, route}: RootScreenProps<'Receipt'>): ReactElement {
   const {sale, isReprint} = route.params;
   const {t} = useTranslation();
-  const {hasTwoColumns} = useLayout();
+  const {hasTwoColumns, isPhoneLandscape} = useLayout();
   const {state, retry, share} = useReceiptPdf(sale);
 
   const actions = (
@@ -72,13 +72,13 @@ export function ReceiptScreen({navigation, route}: RootScreenProps<'Receipt'>): 
   return (
     <Screen
       header={<ReceiptHeader {...route.params} />}
-      footer={!hasTwoColumns && actions}
+      footer={!isPhoneLandscape && actions}
       contentWidth="wide">
       <View style={styles.columns}>
         {hasTwoColumns && (
           <View style={styles.column}>
             <SummaryColumn {...route.params} />
-            <View style={styles.actions}>{actions}</View>
+            {isPhoneLandscape && <View style={styles.actions}>{actions}</View>}
           </View>
         )}
         <View style={styles.column}>

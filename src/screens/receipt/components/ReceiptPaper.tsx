@@ -5,7 +5,6 @@ import {useLayout} from '../../../hooks/useLayout';
 import {FIXED_COLORS, FLOATING_SHADOW} from '../../../theme/colors';
 import {SPACING} from '../../../theme/metrics';
 
-/** The receipt's paper, sized for the device. */
 export function usePaperWidth(): number {
   return useLayout().isTablet ? 320 : 252;
 }
