@@ -23,11 +23,15 @@ import {LowStockSection} from './components/LowStockSection';
 function DashboardContent({summary}: {summary: DashboardSummary}): ReactElement {
   const {t} = useTranslation();
   const navigation = useRootNavigation();
-  const {isTablet, hasTwoColumns} = useLayout();
+  const {isTablet, isWide, hasTwoColumns} = useLayout();
   const bars = useHourlyBars(summary.hours);
+  const chart = isTablet && summary.saleCount > 0 && (
+    <BarChartCard title={t('dashboard.salesByHour')} bars={bars} />
+  );
   const firstSteps = <FirstSteps progress={summary.firstSteps} />;
   return (
     <ScrollBody>
+      {!isWide && chart}
       <Columns
         first={
           <>
@@ -35,9 +39,7 @@ function DashboardContent({summary}: {summary: DashboardSummary}): ReactElement 
             {!hasTwoColumns && firstSteps}
             <BackupStatusBanner onPress={() => navigation.navigate('Backup')} />
             <AreaGrid />
-            {isTablet && summary.saleCount > 0 && (
-              <BarChartCard title={t('dashboard.salesByHour')} bars={bars} />
-            )}
+            {isWide && chart}
           </>
         }
         second={

@@ -5,18 +5,20 @@ import {AppPressable} from '../../../components/AppPressable';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {IconSquare} from '../../../components/IconSquare';
+import {useLayout} from '../../../hooks/useLayout';
 import {ADMIN_AREAS} from '../../../navigation/adminAreas';
 import {useRootNavigation} from '../../../navigation/useRootNavigation';
 import {SPACING} from '../../../theme/metrics';
 
-/** Below this window width, at the default font size, a title would break inside a word. */
+/** Below this column width, at the default font size, a title would break inside a word. */
 const FOUR_COLUMN_MIN_WIDTH = 340;
 
 export function AreaGrid(): ReactElement {
   const {t} = useTranslation();
   const navigation = useRootNavigation();
   const {width, fontScale} = useWindowDimensions();
-  const hasFourColumns = width / fontScale >= FOUR_COLUMN_MIN_WIDTH;
+  const columnWidth = useLayout().hasTwoColumns ? width / 2 : width;
+  const hasFourColumns = columnWidth / fontScale >= FOUR_COLUMN_MIN_WIDTH;
   return (
     <Card style={styles.grid}>
       {ADMIN_AREAS.map(({key, route, icon, tone}) => (

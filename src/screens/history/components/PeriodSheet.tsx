@@ -9,6 +9,7 @@ import {SectionHeader} from '../../../components/SectionHeader';
 import {Sheet} from '../../../components/Sheet';
 import {usePlatform} from '../../../context/PlatformContext';
 import {useFormatter} from '../../../hooks/useFormatter';
+import {useLayout} from '../../../hooks/useLayout';
 import {SPACING} from '../../../theme/metrics';
 import type {DayRange} from '../../../utils/calendar';
 import {getPeriodRange, PERIOD_PRESETS, replaceRangeBound, type Period} from '../period';
@@ -30,6 +31,7 @@ export function PeriodSheet({
   const {t} = useTranslation();
   const {formatDay} = useFormatter();
   const {DatePicker} = usePlatform();
+  const {isPhoneLandscape} = useLayout();
   const [editedBound, setEditedBound] = useState<keyof DayRange | null>(null);
   const range = getPeriodRange(period, today);
   const pickerRange = range ?? {firstDay: today, lastDay: today};
@@ -56,7 +58,7 @@ export function PeriodSheet({
             label={t(`history.presets.${preset}`)}
             isSelected={preset === period}
             onPress={() => selectPreset(preset)}
-            style={styles.preset}
+            style={[styles.preset, isPhoneLandscape && styles.landscapePreset]}
           />
         ))}
       </View>
@@ -94,4 +96,5 @@ const styles = StyleSheet.create({
     rowGap: SPACING.sm,
   },
   preset: {minWidth: '48.5%', paddingHorizontal: SPACING.sm},
+  landscapePreset: {minWidth: '32%'},
 });
