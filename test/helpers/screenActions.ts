@@ -1,6 +1,5 @@
 import {act, screen, type userEvent} from '@testing-library/react-native';
 import {AppState} from 'react-native';
-import {DEMO_PASSWORD} from '../../dev/demoPassword';
 
 type User = ReturnType<typeof userEvent.setup>;
 
@@ -11,12 +10,6 @@ export async function pressControl(
   name: string | RegExp,
 ): Promise<void> {
   await user.press(await screen.findByRole(role, {name}));
-}
-
-/** Waits for the password prompt, then answers it. */
-export async function submitAdminPassword(user: User): Promise<void> {
-  await user.paste(await screen.findByLabelText('Admin password'), DEMO_PASSWORD);
-  await pressControl(user, 'button', 'Unlock');
 }
 
 /** React Native's Jest preset only records AppState listeners, so this calls them. */

@@ -1,12 +1,9 @@
 import {screen} from '@testing-library/react-native';
+import {submitAdminPassword} from '../../../test/helpers/adminActions';
 import {createTestProduct, createTestStudent} from '../../../test/helpers/factories';
 import {renderApp} from '../../../test/helpers/renderApp';
 import {createLowStockSeed, seedSingleSale, seedThreeDays} from '../../../test/helpers/salesSeeds';
-import {
-  pressControl,
-  returnToForeground,
-  submitAdminPassword,
-} from '../../../test/helpers/screenActions';
+import {pressControl, returnToForeground} from '../../../test/helpers/screenActions';
 
 const NEXT_DAY = '2027-01-11T00:00:00+07:00';
 

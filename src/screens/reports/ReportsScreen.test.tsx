@@ -1,7 +1,8 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {submitAdminPassword} from '../../../test/helpers/adminActions';
 import {renderApp} from '../../../test/helpers/renderApp';
 import {seedThreeDays} from '../../../test/helpers/salesSeeds';
-import {pressControl, submitAdminPassword} from '../../../test/helpers/screenActions';
+import {pressControl} from '../../../test/helpers/screenActions';
 
 async function openReports() {
   const app = await renderApp({seed: seedThreeDays});
