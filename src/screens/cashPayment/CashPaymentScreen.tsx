@@ -106,7 +106,7 @@ export function CashPaymentScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, padding: SPACING.lg, gap: SPACING.md},
+  content: {flexGrow: 1, justifyContent: 'center', padding: SPACING.lg, gap: SPACING.md},
   compactContent: {paddingVertical: SPACING.sm, gap: SPACING.sm},
   columns: {
     flex: 1,
