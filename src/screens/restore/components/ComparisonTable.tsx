@@ -4,18 +4,29 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {RowGroup} from '../../../components/RowGroup';
 import {useFormatter} from '../../../hooks/useFormatter';
+import {useLayout} from '../../../hooks/useLayout';
 import type {DataSummary} from '../../../services/backup/dataSummary';
 import type {RestorePlan} from '../../../services/backup/planRestore';
 import {SPACING} from '../../../theme/metrics';
 
-/** Fits Rp99,999,999 at the default font size. */
-const VALUE_COLUMN_WIDTH = 104;
+const NARROW_WINDOW_WIDTH = 360;
+
+/** At the default font size they fit a date, Rp99,999,999, and a date with its time. */
+const COLUMN_WIDTHS = {narrow: 86, regular: 104, wide: 160};
 
 interface Row {
   label: string;
   formatValue: (summary: DataSummary) => string;
   /** Text wraps inside its column, whereas a figure widens it. */
   isText?: boolean;
+}
+
+function useColumnWidth(): number {
+  const {width, hasTwoColumns} = useLayout();
+  if (hasTwoColumns) {
+    return COLUMN_WIDTHS.wide;
+  }
+  return width < NARROW_WINDOW_WIDTH ? COLUMN_WIDTHS.narrow : COLUMN_WIDTHS.regular;
 }
 
 function useRows({summary, comparison}: RestorePlan): Row[] {
@@ -46,6 +57,7 @@ function useRows({summary, comparison}: RestorePlan): Row[] {
 export function ComparisonTable({plan}: {plan: RestorePlan}): ReactElement {
   const {t} = useTranslation();
   const rows = useRows(plan);
+  const columnWidth = useColumnWidth();
   const current = plan.comparison?.current;
   const currentHeading = t('restore.table.current');
   const sourceHeading = t(`restore.table.${plan.source.kind}`);
@@ -59,7 +71,7 @@ export function ComparisonTable({plan}: {plan: RestorePlan}): ReactElement {
               variant="label"
               color="neutral"
               align="right"
-              style={styles.figure}>
+              style={{minWidth: columnWidth}}>
               {heading}
             </AppText>
           ))}
@@ -67,7 +79,7 @@ export function ComparisonTable({plan}: {plan: RestorePlan}): ReactElement {
       )}
       {rows.map(({label, formatValue, isText}) => {
         const value = formatValue(plan.summary);
-        const cellStyle = isText && current ? styles.text : styles.figure;
+        const cellStyle = isText && current ? {width: columnWidth} : {minWidth: columnWidth};
         const description = current
           ? `${label}: ${currentHeading} ${formatValue(current)}, ${sourceHeading} ${value}`
           : `${label}: ${value}`;
@@ -94,7 +106,7 @@ export function ComparisonTable({plan}: {plan: RestorePlan}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // On a narrow screen or with large text, the values move below their label.
+  // Values that do not fit beside their label move below it.
   row: {
     paddingVertical: 10,
     flexDirection: 'row',
@@ -104,6 +116,4 @@ const styles = StyleSheet.create({
   },
   label: {flexGrow: 1, flexBasis: 72},
   values: {flexDirection: 'row', gap: SPACING.sm},
-  figure: {minWidth: VALUE_COLUMN_WIDTH},
-  text: {width: VALUE_COLUMN_WIDTH},
 });
