@@ -37,11 +37,12 @@ body,
 }
 
 /* A phone draws neither a focus outline nor a scroll bar that takes up width. */
-#root :is(input, textarea) {
+input,
+textarea {
   outline: none;
 }
 
-#root * {
+* {
   scrollbar-width: none;
   /* Positions glyphs at fractions of a pixel, as phones do. Linux rounds, which distorts spacing. */
   text-rendering: geometricPrecision;

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAnnouncement} from '../hooks/useAnnouncement';
-import {getErrorMessage} from '../i18n/getErrorMessage';
+import {getLoadErrorMessage} from '../i18n/getErrorMessage';
 import {EmptyState} from './EmptyState';
 import {ScrollBody} from './ScrollBody';
 
@@ -20,7 +20,7 @@ export function ErrorState({error, onRetry}: ErrorStateProps): ReactElement {
         icon="alert-circle-outline"
         tone="danger"
         title={t('common.loadFailed')}
-        message={getErrorMessage(t, error)}
+        message={getLoadErrorMessage(t, error)}
         action={{label: t('common.retry'), icon: 'refresh', onPress: onRetry}}
       />
     </ScrollBody>

@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {
+  keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
@@ -13,7 +14,10 @@ function flattenPages<Item>(data: InfiniteData<Page<Item, unknown>>): Item[] {
   return data.pages.flatMap(page => page.items);
 }
 
-/** `useDataQuery` for a keyset-paginated list. `cursor` is null for the first page. */
+/**
+ * `useDataQuery` for a keyset-paginated list. `cursor` is null for the first page. When `queryKey`
+ * changes, the previous rows stay until the new ones arrive.
+ */
 export function usePagedQuery<Item, Cursor>(
   queryKey: QueryKey,
   readPage: (context: ServiceContext, cursor: Cursor | null) => Promise<Page<Item, Cursor>>,
@@ -25,6 +29,7 @@ export function usePagedQuery<Item, Cursor>(
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
     select: flattenPages,
+    placeholderData: keepPreviousData,
     enabled: useIsFocused(),
   });
 }

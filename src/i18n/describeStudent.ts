@@ -6,6 +6,7 @@ export function describeStudent(
   t: TFunction,
   {className, studentNo}: Pick<Student, 'className' | 'studentNo'>,
 ): string {
-  const number = t('common.studentNumber', {studentNo});
+  // A no-break space keeps the abbreviation on the same line as the number.
+  const number = t('common.studentNumber', {studentNo}).replace(' ', '\u00a0');
   return className === null ? number : `${t('common.studentClass', {className})} · ${number}`;
 }

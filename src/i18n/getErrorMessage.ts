@@ -64,3 +64,12 @@ export function getErrorMessage(t: TFunction, error: unknown): string {
       return t('errors.unknown');
   }
 }
+
+/** For a failed read, where "nothing was recorded" would suggest that data was lost. */
+export function getLoadErrorMessage(t: TFunction, error: unknown): string {
+  if (!(error instanceof StorageError)) {
+    return getErrorMessage(t, error);
+  }
+  const {failure} = error.details;
+  return t(`errors.load.${failure === 'constraint' ? 'io' : failure}`);
+}

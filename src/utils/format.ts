@@ -25,6 +25,8 @@ const DAY_PATTERNS = {
   long: 'EEEE, d MMMM yyyy',
   /** Mon, 17 Aug 2026 */
   medium: 'EEE, d MMM yyyy',
+  /** Mon, 17 Aug */
+  withoutYear: 'EEE, d MMM',
   /** 17 Aug 2026 */
   short: 'd MMM yyyy',
 };

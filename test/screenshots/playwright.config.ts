@@ -8,9 +8,10 @@ const MAIN_SCREEN_VARIANTS = {
   'tablet-landscape': {viewport: {width: 1280, height: 800}, deviceScaleFactor: 1},
   dark: {colorScheme: 'dark'},
   indonesian: {locale: 'id-ID'},
+  'large-text': {locale: 'id-ID', fontScale: 1.3},
 } as const;
 
-export default defineConfig<{hasInsets: boolean}>({
+export default defineConfig<{hasInsets: boolean; fontScale: number}>({
   ...endToEndConfig,
   testDir: '.',
   outputDir: '../../test-results',

@@ -5,6 +5,11 @@ export const errors = {
     constraint: 'This change conflicts with the saved data, so nothing was recorded.',
     io: 'Device storage could not be read or written, so nothing was recorded. Try again.',
   },
+  load: {
+    diskFull: 'Device storage is full. Free some space and try again.',
+    corrupt: 'The data on this device is damaged. Restore a backup.',
+    io: 'Device storage could not be read. Your data has not been changed.',
+  },
   notFound: {
     product: 'Product not found',
     student: 'Student not found',

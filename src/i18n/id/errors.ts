@@ -8,6 +8,11 @@ export const errors: typeof english = {
     constraint: 'Perubahan ini bentrok dengan data tersimpan, jadi tidak ada yang tercatat.',
     io: 'Penyimpanan perangkat gagal dibaca atau ditulis, jadi tidak ada yang tercatat. Coba lagi.',
   },
+  load: {
+    diskFull: 'Penyimpanan perangkat penuh. Kosongkan sebagian, lalu coba lagi.',
+    corrupt: 'Data di perangkat ini rusak. Pulihkan dari cadangan.',
+    io: 'Penyimpanan perangkat tidak dapat dibaca. Data Anda tidak berubah.',
+  },
   notFound: {
     product: 'Produk tidak ditemukan',
     student: 'Santri tidak ditemukan',

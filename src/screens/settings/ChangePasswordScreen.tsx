@@ -16,9 +16,9 @@ import {UnsavedChangesGuard} from '../../components/UnsavedChangesGuard';
 import {usePasswordGuard} from '../../context/PasswordGuardContext';
 import {useShowToast} from '../../context/ToastContext';
 import {usePasswordFeedback} from '../../hooks/usePasswordFeedback';
-import {useWriteAction} from '../../hooks/useWriteAction';
+import {useFormAction} from '../../hooks/useFormAction';
 import {LIMITS} from '../../models/limits';
-import {passwordChangeFormSchema, type PasswordChangeInput} from '../../models/schemas/password';
+import {passwordChangeFormSchema} from '../../models/schemas/password';
 import type {RootScreenProps} from '../../navigation/routes';
 import {changePassword} from '../../services/passwordService';
 
@@ -28,17 +28,16 @@ export function ChangePasswordScreen({
   const {t} = useTranslation();
   const showToast = useShowToast();
   const guard = usePasswordGuard();
-  const {control, formState, handleSubmit, setFocus} = useForm({
+  const form = useForm({
     resolver: zodResolver(passwordChangeFormSchema),
     defaultValues: {currentPassword: '', password: '', confirmation: ''},
   });
-  const save = useWriteAction(async (context, input: PasswordChangeInput) => {
+  const save = useFormAction(form, async (context, input) => {
     await changePassword(context, guard, input);
     showToast(t('settings.passwordChanged'));
     navigation.goBack();
   });
   const feedback = usePasswordFeedback(save.error);
-  const submit = (): void => void handleSubmit(input => save.run(input))();
 
   return (
     <Screen
@@ -48,40 +47,40 @@ export function ChangePasswordScreen({
           label={t('common.save')}
           isDisabled={feedback.isLockedOut}
           isLoading={save.isPending}
-          onPress={submit}
+          onPress={save.run}
         />
       }>
       <ScrollBody>
         <Card>
           <FormField
-            control={control}
+            control={form.control}
             name="currentPassword"
             component={PasswordField}
             label={t('settings.currentPassword')}
             error={feedback.fieldError}
-            onNext={() => setFocus('password')}
+            onNext={() => form.setFocus('password')}
           />
           <LockoutBanner seconds={feedback.lockoutSeconds} />
           <FormField
-            control={control}
+            control={form.control}
             name="password"
             component={PasswordField}
             label={t('settings.newPassword')}
             hint={t('setup.passwordHint', LIMITS)}
-            onNext={() => setFocus('confirmation')}
+            onNext={() => form.setFocus('confirmation')}
           />
           <FormField
-            control={control}
+            control={form.control}
             name="confirmation"
             component={PasswordField}
             label={t('setup.confirmation')}
-            onSubmitEditing={submit}
+            onSubmitEditing={() => save.run()}
           />
         </Card>
         <ErrorBanner error={feedback.otherError} />
         <PasswordRecoveryWarning />
       </ScrollBody>
-      <UnsavedChangesGuard hasChanges={formState.isDirty} isSaving={save.isPending} />
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty} isSaving={save.isPending} />
     </Screen>
   );
 }

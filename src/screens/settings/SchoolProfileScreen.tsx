@@ -14,9 +14,9 @@ import {UnsavedChangesGuard} from '../../components/UnsavedChangesGuard';
 import {useShowToast} from '../../context/ToastContext';
 import {useImageUri} from '../../hooks/useImageUri';
 import {useSchool} from '../../hooks/useSchool';
-import {useWriteAction} from '../../hooks/useWriteAction';
+import {useFormAction} from '../../hooks/useFormAction';
 import {createImageInput} from '../../models/images';
-import {schoolProfileSchema, type SchoolProfileInput} from '../../models/schemas/school';
+import {schoolProfileSchema} from '../../models/schemas/school';
 import type {RootScreenProps} from '../../navigation/routes';
 import {updateSchoolProfile} from '../../services/schoolService';
 
@@ -30,18 +30,19 @@ export function SchoolProfileScreen({navigation}: RootScreenProps<'SchoolProfile
     resolver: zodResolver(schoolProfileSchema),
     values: {name: school?.name ?? '', logo: createImageInput(school?.logoPath ?? null)},
   });
-  const save = useWriteAction(async (context, input: SchoolProfileInput) => {
+  const save = useFormAction(form, async (context, input) => {
     await updateSchoolProfile(context, input);
     showToast(t('settings.saved'));
     navigation.goBack();
   });
-  const submit = (): void => void form.handleSubmit(input => save.run(input))();
 
   return (
     <Screen
       header={<ScreenHeader title={t('settings.profile')} />}
       footer={
-        school && <AppButton label={t('common.save')} isLoading={save.isPending} onPress={submit} />
+        school && (
+          <AppButton label={t('common.save')} isLoading={save.isPending} onPress={save.run} />
+        )
       }>
       <QueryContent query={schoolQuery}>
         {() => (
@@ -50,7 +51,7 @@ export function SchoolProfileScreen({navigation}: RootScreenProps<'SchoolProfile
               <SchoolProfileFields
                 control={form.control}
                 storedLogoUri={logoUri}
-                onSubmit={submit}
+                onSubmit={() => save.run()}
               />
             </Card>
             <ErrorBanner error={save.error} />

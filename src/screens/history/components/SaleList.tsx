@@ -63,8 +63,10 @@ export function SaleList({filter, emptyState}: SaleListProps): ReactElement {
   const salesQuery = usePagedQuery<SaleListItem, SaleCursor>(['sales', filter], ({db}, cursor) =>
     listSales(db, filter, cursor),
   );
-  const {data: totals, error: totalsError} = useDataQuery(['saleTotals', filter], ({db}) =>
-    getFilterTotals(db, filter),
+  const {data: totals, error: totalsError} = useDataQuery(
+    ['saleTotals', filter],
+    ({db}) => getFilterTotals(db, filter),
+    {keepsPreviousData: true},
   );
   return (
     <HistoryList

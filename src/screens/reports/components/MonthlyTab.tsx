@@ -29,19 +29,15 @@ export function MonthlyTab({
   const {t} = useTranslation();
   const {formatDay, formatMonth, formatRupiah} = useFormatter();
 
-  function formatDayWithoutYear(day: string): string {
-    return formatDay(day, 'medium').replace(/ \d{4}$/, '');
-  }
-
   function createBar({day, turnover}: DailyTotals, index: number): Bar {
-    return {label: formatDayWithoutYear(day), axisLabel: String(index + 1), amount: turnover};
+    return {label: formatDay(day, 'withoutYear'), axisLabel: String(index + 1), amount: turnover};
   }
 
   function renderDayRow({day, saleCount, turnover}: DailyTotals): ReactElement {
     return (
       <ListRow
         key={day}
-        title={formatDayWithoutYear(day)}
+        title={formatDay(day, 'withoutYear')}
         subtitle={t('documents.report.saleCount', {count: saleCount})}
         value={formatRupiah(turnover)}
         hasChevron

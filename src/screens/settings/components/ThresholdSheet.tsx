@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {LowStockField} from '../../../components/LowStockField';
 import {useShowToast} from '../../../context/ToastContext';
-import {useWriteAction} from '../../../hooks/useWriteAction';
-import {lowStockFormSchema, type LowStockInput} from '../../../models/schemas/school';
+import {useFormAction} from '../../../hooks/useFormAction';
+import {lowStockFormSchema} from '../../../models/schemas/school';
 import {updateLowStockDefault} from '../../../services/schoolService';
 
 interface ThresholdSheetProps {
@@ -21,12 +21,11 @@ export function ThresholdSheet({threshold, onClose}: ThresholdSheetProps): React
     resolver: zodResolver(lowStockFormSchema),
     defaultValues: {lowStockDefault: String(threshold)},
   });
-  const save = useWriteAction(async (context, input: LowStockInput) => {
+  const save = useFormAction(form, async (context, input) => {
     await updateLowStockDefault(context, input);
     showToast(t('settings.saved'));
     onClose();
   });
-  const submit = (): void => void form.handleSubmit(input => save.run(input))();
 
   return (
     <ConfirmSheet
@@ -35,9 +34,9 @@ export function ThresholdSheet({threshold, onClose}: ThresholdSheetProps): React
       confirmLabel={t('common.save')}
       isPending={save.isPending}
       error={save.error}
-      onConfirm={submit}
+      onConfirm={save.run}
       onCancel={onClose}>
-      <LowStockField control={form.control} onSubmit={submit} />
+      <LowStockField control={form.control} onSubmit={() => save.run()} />
     </ConfirmSheet>
   );
 }
