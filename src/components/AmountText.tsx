@@ -18,12 +18,14 @@ export function AmountText({
 }: AmountTextProps): ReactElement {
   const text = useFormatter().formatRupiah(amount);
   const scale = Math.min(1, FULL_SIZE_CHARACTER_COUNT / text.length);
+  const fontSize = Math.round(TYPE_SCALE[variant].fontSize * scale);
   return (
     <AppText
       variant={variant}
       numberOfLines={1}
       adjustsFontSizeToFit
-      style={[{fontSize: Math.round(TYPE_SCALE[variant].fontSize * scale)}, style]}
+      // With a fixed line height, iOS can find that no size fits and draw the text at 4 points.
+      style={[{fontSize, lineHeight: undefined}, style]}
       {...textProps}>
       {text}
     </AppText>

@@ -1,5 +1,6 @@
 import {useContext, type ReactElement, type ReactNode} from 'react';
 import {Modal} from 'react-native';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {CoverContext} from '../context/CoverContext';
 
 interface AppModalProps {
@@ -22,7 +23,8 @@ export function AppModal({onClose, children}: AppModalProps): ReactElement {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}>
-      {children}
+      {/* Measures the window's insets: a tab's own leave out the edge that the tab bar covers. */}
+      <SafeAreaProvider>{children}</SafeAreaProvider>
     </Modal>
   );
 }

@@ -23,39 +23,53 @@ interface SheetProps {
   children?: ReactNode;
 }
 
-/** A bottom sheet on a phone and a centered dialog on a tablet. It is open while mounted. */
-export function Sheet({title, onClose, footer, children}: SheetProps): ReactElement {
+function SheetContent({title, onClose, footer, children}: SheetProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const {isTablet} = useLayout();
+  const {isTablet, isPhoneLandscape} = useLayout();
   const progress = useEntranceProgress();
   const entranceStyle = useAnimatedStyle(() => ({
     transform: [{translateY: (1 - progress.get()) * ENTRANCE_DISTANCE}],
   }));
 
+  const titleRow = (
+    <View style={styles.titleRow}>
+      <AppText role="heading" variant="title" style={styles.title}>
+        {title}
+      </AppText>
+      <IconButton icon="close" label={t('common.close')} color="neutral" onPress={onClose} />
+    </View>
+  );
+  const footerRow = footer ? <View style={styles.footer}>{footer}</View> : null;
+
   return (
-    <AppModal onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <Animated.View
-          style={[
-            styles.sheet,
-            isTablet ? styles.dialog : {paddingBottom: insets.bottom + SPACING.lg},
-            entranceStyle,
-          ]}>
-          <View style={styles.titleRow}>
-            <AppText role="heading" variant="title" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon="close" label={t('common.close')} color="neutral" onPress={onClose} />
-          </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </Animated.View>
-      </KeyboardAvoidingView>
+    <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Animated.View
+        style={[
+          styles.sheet,
+          isTablet ? styles.dialog : {paddingBottom: insets.bottom + SPACING.lg},
+          entranceStyle,
+        ]}>
+        {/* In landscape everything scrolls, or the keyboard would leave a field no height. */}
+        {!isPhoneLandscape && titleRow}
+        <ScrollView keyboardShouldPersistTaps="handled">
+          {isPhoneLandscape && titleRow}
+          <View style={styles.content}>{children}</View>
+          {isPhoneLandscape && footerRow}
+        </ScrollView>
+        {!isPhoneLandscape && footerRow}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A bottom sheet on a phone and a centered dialog on a tablet. It is open while mounted. */
+export function Sheet(props: SheetProps): ReactElement {
+  return (
+    <AppModal onClose={props.onClose}>
+      <SheetContent {...props} />
     </AppModal>
   );
 }

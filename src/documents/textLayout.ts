@@ -19,7 +19,7 @@ const CHARACTER_WIDTHS = new Map(
 );
 
 const SHRINK_FACTOR = 0.94;
-export const LINE_HEIGHT = 1.25;
+const LINE_HEIGHT = 1.25;
 
 /** One line of text. `y` is its baseline. */
 export interface TextLine {

@@ -1,4 +1,5 @@
 import type {FieldValues, UseFormReturn} from 'react-hook-form';
+import {Keyboard} from 'react-native';
 import type {ServiceContext} from '../services/serviceContext';
 import type {Action} from './useAction';
 import {useWriteAction} from './useWriteAction';
@@ -12,6 +13,10 @@ export function useFormAction<Values extends FieldValues, Output, Args extends u
   write: (context: ServiceContext, output: Output, ...args: Args) => Promise<void>,
 ): Action<Args> {
   return useWriteAction(async (context, ...args: Args) => {
-    await form.handleSubmit(output => write(context, output, ...args))();
+    await form.handleSubmit(output => {
+      // KeyboardAvoidingView ignores a keyboard that is already open when the next screen mounts.
+      Keyboard.dismiss();
+      return write(context, output, ...args);
+    })();
   });
 }

@@ -4,6 +4,7 @@ import {BalanceAdjustmentScreen} from '../screens/balance/BalanceAdjustmentScree
 import {TopUpScreen} from '../screens/balance/TopUpScreen';
 import {TopUpStudentPickerScreen} from '../screens/balance/TopUpStudentPickerScreen';
 import {BalancePaymentScreen} from '../screens/balancePayment/BalancePaymentScreen';
+import {CardExportScreen} from '../screens/cards/CardExportScreen';
 import {CardPrintingScreen} from '../screens/cards/CardPrintingScreen';
 import {CashPaymentScreen} from '../screens/cashPayment/CashPaymentScreen';
 import {TransactionDetailScreen} from '../screens/history/TransactionDetailScreen';
@@ -50,6 +51,7 @@ export const ADMIN_SCREENS: RouteTable<keyof AdminRoutes> = {
   TopUp: TopUpScreen,
   BalanceAdjustment: BalanceAdjustmentScreen,
   CardPrinting: CardPrintingScreen,
+  CardExport: CardExportScreen,
   Reports: ReportsScreen,
   Settings: SettingsScreen,
   SchoolProfile: SchoolProfileScreen,

@@ -1,6 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {SaleDetail} from '../models/entities';
+import type {SaleDetail, Student} from '../models/entities';
 
 export type TabRoutes = {
   Dashboard: undefined;
@@ -33,6 +33,7 @@ export type AdminRoutes = {
   TopUp: {studentId: number};
   BalanceAdjustment: {studentId: number};
   CardPrinting: {preselection: number[] | 'all'} | undefined;
+  CardExport: {students: Student[]};
   Reports: undefined;
   Settings: undefined;
   SchoolProfile: undefined;

@@ -4,7 +4,7 @@ import {ProductUnavailableError, type InsufficientStockError} from '../models/er
 import {throwIfError} from '../utils/throwIfError';
 import {findStockError} from './stockService';
 
-export type CartError = InsufficientStockError | ProductUnavailableError;
+type CartError = InsufficientStockError | ProductUnavailableError;
 
 export interface PricedCartLine {
   product: Product;

@@ -48,6 +48,5 @@ export const adjustmentFormSchema = z
   }));
 
 export type TopUpInput = z.output<typeof topUpSchema>;
-export type TopUpFormValues = z.input<typeof topUpFormSchema>;
 export type AdjustmentInput = z.output<typeof adjustmentSchema>;
 export type AdjustmentFormValues = z.input<typeof adjustmentFormSchema>;

@@ -27,4 +27,3 @@ export const passwordChangeFormSchema = newPasswordFormSchema.safeExtend(
 
 export type NewPasswordFormValues = z.input<typeof newPasswordFormSchema>;
 export type PasswordChangeInput = z.output<typeof passwordChangeSchema>;
-export type PasswordChangeFormValues = z.input<typeof passwordChangeFormSchema>;

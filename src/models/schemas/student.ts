@@ -21,4 +21,3 @@ export const studentSchema = z.object({
 export const studentFormSchema = studentSchema.extend({className: classNameRule});
 
 export type StudentInput = z.output<typeof studentSchema>;
-export type StudentFormValues = z.input<typeof studentFormSchema>;

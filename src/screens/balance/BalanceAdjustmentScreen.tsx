@@ -13,9 +13,9 @@ import {adjustmentFormSchema, type AdjustmentFormValues} from '../../models/sche
 import type {RootScreenProps} from '../../navigation/routes';
 import {adjustBalance} from '../../services/balanceService';
 import {findDebitError} from '../../services/paymentRules';
-import {AmountField} from './AmountField';
-import {BalanceEntryFlow, type BalanceFormProps} from './BalanceEntryFlow';
-import {BalanceFormLayout} from './BalanceFormLayout';
+import {AmountField} from './components/AmountField';
+import {BalanceEntryFlow, type BalanceFormProps} from './components/BalanceEntryFlow';
+import {BalanceFormLayout} from './components/BalanceFormLayout';
 
 const EMPTY_VALUES: AdjustmentFormValues = {direction: 'add', amount: '', note: ''};
 

@@ -12,10 +12,10 @@ import {topUpFormSchema} from '../../models/schemas/balance';
 import type {RootScreenProps} from '../../navigation/routes';
 import {topUpBalance} from '../../services/balanceService';
 import {SPACING} from '../../theme/metrics';
-import {InactiveStudentBanner} from '../students/InactiveStudentBanner';
-import {AmountField} from './AmountField';
-import {BalanceEntryFlow, type BalanceFormProps} from './BalanceEntryFlow';
-import {BalanceFormLayout} from './BalanceFormLayout';
+import {InactiveStudentBanner} from '../students/components/InactiveStudentBanner';
+import {AmountField} from './components/AmountField';
+import {BalanceEntryFlow, type BalanceFormProps} from './components/BalanceEntryFlow';
+import {BalanceFormLayout} from './components/BalanceFormLayout';
 
 const QUICK_AMOUNTS = [10_000, 20_000, 50_000, 100_000, 200_000, 500_000];
 

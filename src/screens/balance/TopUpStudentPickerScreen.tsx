@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {RootScreenProps} from '../../navigation/routes';
-import {StudentList} from '../students/StudentList';
+import {StudentList} from '../students/components/StudentList';
 
 export function TopUpStudentPickerScreen({
   navigation,

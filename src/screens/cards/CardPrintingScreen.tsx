@@ -1,9 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ErrorState} from '../../components/ErrorState';
-import {Screen} from '../../components/Screen';
-import {ScreenHeader} from '../../components/ScreenHeader';
-import {ListSkeleton} from '../../components/Skeleton';
+import {QueryScreen} from '../../components/QueryScreen';
 import {useStudents} from '../../hooks/useStudents';
 import type {RootScreenProps} from '../../navigation/routes';
 import {CardPicker} from './components/CardPicker';
@@ -12,19 +9,11 @@ const NO_PRESELECTION: readonly number[] = [];
 
 export function CardPrintingScreen({route}: RootScreenProps<'CardPrinting'>): ReactElement {
   const {t} = useTranslation();
-  const {data: students, error, refetch} = useStudents();
-
-  if (students) {
-    return (
-      <CardPicker
-        students={students}
-        preselection={route.params?.preselection ?? NO_PRESELECTION}
-      />
-    );
-  }
+  const query = useStudents();
+  const preselection = route.params?.preselection ?? NO_PRESELECTION;
   return (
-    <Screen header={<ScreenHeader title={t('cards.title')} />}>
-      {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <ListSkeleton />}
-    </Screen>
+    <QueryScreen title={t('cards.title')} query={query}>
+      {students => <CardPicker students={students} preselection={preselection} />}
+    </QueryScreen>
   );
 }

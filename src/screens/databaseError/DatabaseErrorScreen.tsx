@@ -6,12 +6,12 @@ import {Banner} from '../../components/Banner';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollBody} from '../../components/ScrollBody';
+import {StatusCard} from '../../components/StatusCard';
 import {useDataStore} from '../../context/DataContext';
 import {useShowToast} from '../../context/ToastContext';
 import {useAction} from '../../hooks/useAction';
 import {UnusableDatabaseError} from '../../services/storage/errors';
 import {describeStorageFailure, type Notice} from '../backup/backupMessages';
-import {StatusCard} from '../backup/components/StatusCard';
 import {RestoreOptions} from '../restore/components/RestoreOptions';
 
 const MESSAGE_KEYS = {

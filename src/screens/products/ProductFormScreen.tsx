@@ -7,8 +7,8 @@ import {useProduct} from '../../hooks/useProduct';
 import type {Product} from '../../models/entities';
 import type {RootScreenProps} from '../../navigation/routes';
 import {useRootNavigation} from '../../navigation/useRootNavigation';
-import {FirstStockSheet} from '../stock/FirstStockSheet';
-import {ProductForm} from './ProductForm';
+import {FirstStockSheet} from '../stock/components/FirstStockSheet';
+import {ProductForm} from './components/ProductForm';
 
 function ProductCreation(): ReactElement {
   const navigation = useRootNavigation();

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {RootScreenProps} from '../../navigation/routes';
-import {ProductList} from './ProductList';
+import {ProductList} from './components/ProductList';
 
 export function ProductsScreen({navigation}: RootScreenProps<'Products'>): ReactElement {
   const {t} = useTranslation();

@@ -17,10 +17,10 @@ import {InsufficientStockError} from '../../models/errors';
 import type {RootScreenProps} from '../../navigation/routes';
 import {useRootNavigation} from '../../navigation/useRootNavigation';
 import {listStockMovements} from '../../services/stockService';
-import {ProductRow} from '../products/ProductRow';
+import {ProductRow} from '../products/components/ProductRow';
 import {useLowStockDefault} from '../products/useLowStockDefault';
-import {StockHistoryRow} from './StockHistoryRow';
-import {StockMovementFields} from './StockMovementFields';
+import {StockHistoryRow} from './components/StockHistoryRow';
+import {StockMovementFields} from './components/StockMovementFields';
 import {useStockMovementForm} from './useStockMovementForm';
 
 function ProductStock({product}: {product: Product}): ReactElement {

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {RootScreenProps} from '../../navigation/routes';
-import {ProductList} from '../products/ProductList';
+import {ProductList} from '../products/components/ProductList';
 
 export function StockProductPickerScreen({
   navigation,

@@ -9,10 +9,10 @@ import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useStudent} from '../../hooks/useStudent';
 import type {RootScreenProps} from '../../navigation/routes';
 import {listLedgerEntries} from '../../services/balanceService';
-import {BalanceCard} from './BalanceCard';
-import {InactiveStudentBanner} from './InactiveStudentBanner';
-import {LedgerRow} from './LedgerRow';
-import {StudentActions} from './StudentActions';
+import {BalanceCard} from './components/BalanceCard';
+import {InactiveStudentBanner} from './components/InactiveStudentBanner';
+import {LedgerRow} from './components/LedgerRow';
+import {StudentActions} from './components/StudentActions';
 
 export function StudentDetailScreen({
   navigation,

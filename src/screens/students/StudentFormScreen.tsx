@@ -10,7 +10,7 @@ import type {RootScreenProps} from '../../navigation/routes';
 import {useRootNavigation} from '../../navigation/useRootNavigation';
 import {requiresNewCard} from '../../services/cardRules';
 import {getNewCardOffer} from './getNewCardOffer';
-import {StudentForm} from './StudentForm';
+import {StudentForm} from './components/StudentForm';
 
 function StudentCreation(): ReactElement {
   const {t} = useTranslation();

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {RootScreenProps} from '../../navigation/routes';
-import {StudentList} from './StudentList';
+import {StudentList} from './components/StudentList';
 
 export function StudentsScreen({navigation}: RootScreenProps<'Students'>): ReactElement {
   const {t} = useTranslation();

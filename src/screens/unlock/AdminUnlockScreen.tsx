@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {AdminPasswordField} from '../../components/AdminPasswordField';
 import {AppButton} from '../../components/AppButton';
 import {AppText} from '../../components/AppText';
@@ -24,6 +24,7 @@ export function AdminUnlockScreen(): ReactElement {
   const verifyAdminPassword = useVerifyAdminPassword();
   const [password, setPassword] = useState('');
   const unlock = useAction(async () => {
+    Keyboard.dismiss();
     await verifyAdminPassword(password);
     unlockSession();
   });
@@ -60,7 +61,6 @@ export function AdminUnlockScreen(): ReactElement {
             feedback={feedback}
             value={password}
             onChangeText={setPassword}
-            submitBehavior="submit"
             onSubmitEditing={() => canSubmit && unlock.run()}
           />
         </Card>

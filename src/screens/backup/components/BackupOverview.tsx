@@ -9,6 +9,7 @@ import {RowGroup} from '../../../components/RowGroup';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {ScrollBody} from '../../../components/ScrollBody';
+import {StatusCard} from '../../../components/StatusCard';
 import {useBackupStatus} from '../../../hooks/useBackupStatus';
 import {useFormatter} from '../../../hooks/useFormatter';
 import {describeBackupAge} from '../../../i18n/describeBackupStatus';
@@ -16,7 +17,6 @@ import type {BackupStatus} from '../../../services/backup/backupStatus';
 import {InvalidBackupError} from '../../../services/backup/errors';
 import {RestoreOptions} from '../../restore/components/RestoreOptions';
 import {describeStorageFailure, type Notice} from '../backupMessages';
-import {StatusCard} from './StatusCard';
 
 function describeFailure(t: TFunction, error: unknown): Notice {
   return error instanceof InvalidBackupError

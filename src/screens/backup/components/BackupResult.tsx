@@ -5,16 +5,16 @@ import {AppButton} from '../../../components/AppButton';
 import {Banner} from '../../../components/Banner';
 import {ButtonGroup} from '../../../components/ButtonGroup';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {LeaveGuard} from '../../../components/LeaveGuard';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {ScrollBody} from '../../../components/ScrollBody';
+import {StatusCard} from '../../../components/StatusCard';
 import {usePlatform} from '../../../context/PlatformContext';
 import {useWriteAction} from '../../../hooks/useWriteAction';
 import type {Backup} from '../../../services/backup/createBackup';
 import {recordBackupExport, saveBackup, shareBackup} from '../../../services/backup/exportBackup';
 import {BackupContents} from './BackupContents';
-import {StatusCard} from './StatusCard';
-import {UnexportedBackupGuard} from './UnexportedBackupGuard';
 
 export function BackupResult({backup}: {backup: Backup}): ReactElement {
   const {t} = useTranslation();
@@ -99,7 +99,13 @@ export function BackupResult({backup}: {backup: Backup}): ReactElement {
         />
         <BackupContents backup={backup} />
       </ScrollBody>
-      {!isExported && <UnexportedBackupGuard />}
+      <LeaveGuard
+        isEnabled={!isExported}
+        title={t('backup.leaveQuestion.title')}
+        message={t('backup.leaveQuestion.message')}
+        confirmLabel={t('backup.leaveQuestion.confirm')}
+        cancelLabel={t('backup.leaveQuestion.cancel')}
+      />
       {isAskingOutcome && (
         <ConfirmSheet
           title={t('backup.shareQuestion.title')}

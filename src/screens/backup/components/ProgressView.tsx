@@ -6,9 +6,9 @@ import {ProgressBar} from '../../../components/ProgressBar';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {ScrollBody} from '../../../components/ScrollBody';
+import {StatusCard} from '../../../components/StatusCard';
 import type {Notice} from '../backupMessages';
 import type {CancellableAction} from '../useCancellableAction';
-import {StatusCard} from './StatusCard';
 import {StepList, type Step} from './StepList';
 
 interface ProgressViewProps extends Notice {

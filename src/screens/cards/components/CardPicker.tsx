@@ -16,7 +16,6 @@ import {useRootNavigation} from '../../../navigation/useRootNavigation';
 import {SPACING} from '../../../theme/metrics';
 import {describeCardOutput} from '../describeCardOutput';
 import {useStudentSelection, type Preselection} from '../useStudentSelection';
-import {CardExportSheet} from './CardExportSheet';
 import {CardPreview} from './CardPreview';
 import {StudentChecklist} from './StudentChecklist';
 
@@ -71,9 +70,9 @@ interface CardPickerProps {
 export function CardPicker({students, preselection}: CardPickerProps): ReactElement {
   const {t} = useTranslation();
   const {hasTwoColumns, isTablet, isPhoneLandscape} = useLayout();
+  const navigation = useRootNavigation();
   const selection = useStudentSelection(students, preselection);
   const [query, setQuery] = useState('');
-  const [exportedStudents, setExportedStudents] = useState<Student[] | null>(null);
   const {candidates, selectedStudents} = selection;
 
   const previewedStudent = selectedStudents[0] ?? candidates[0];
@@ -83,7 +82,7 @@ export function CardPicker({students, preselection}: CardPickerProps): ReactElem
 
   function startExport(): void {
     Keyboard.dismiss();
-    setExportedStudents(selectedStudents);
+    navigation.navigate('CardExport', {students: selectedStudents});
   }
 
   const preview = <CardPreview student={previewedStudent} />;
@@ -122,9 +121,6 @@ export function CardPicker({students, preselection}: CardPickerProps): ReactElem
           </View>
         )}
       </View>
-      {exportedStudents && (
-        <CardExportSheet students={exportedStudents} onClose={() => setExportedStudents(null)} />
-      )}
     </Screen>
   );
 }

@@ -11,7 +11,7 @@ import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {SafeAreaProvider, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppModal} from '../../../components/AppModal';
 import {useCartSelector, useSaleCart} from '../../../context/CartContext';
 import {createStylesHook} from '../../../context/ThemeContext';
@@ -109,10 +109,7 @@ export function CartSheet(): ReactElement | null {
   const isFocused = useIsFocused();
   return isOpen && isFocused ? (
     <AppModal onClose={closeCart}>
-      {/* The tab's own insets leave out the edge that the tab bar covers. */}
-      <SafeAreaProvider>
-        <OpenCartSheet />
-      </SafeAreaProvider>
+      <OpenCartSheet />
     </AppModal>
   ) : null;
 }

@@ -1,7 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {AppButton} from '../../../components/AppButton';
 import {AppModal} from '../../../components/AppModal';
 import {IconSquare} from '../../../components/IconSquare';
@@ -47,16 +46,13 @@ function LowStockModal({products, onClose}: LowStockProps & {onClose: () => void
   );
   return (
     <AppModal onClose={onClose}>
-      {/* The modal covers the tab bar, so it needs the insets that a tab has had removed. */}
-      <SafeAreaProvider>
-        <Screen header={header}>
-          <RowList
-            items={products}
-            renderRow={product => <LowStockRow product={product} />}
-            emptyState={<NoLowStock />}
-          />
-        </Screen>
-      </SafeAreaProvider>
+      <Screen header={header}>
+        <RowList
+          items={products}
+          renderRow={product => <LowStockRow product={product} />}
+          emptyState={<NoLowStock />}
+        />
+      </Screen>
     </AppModal>
   );
 }

@@ -6,11 +6,11 @@ import {Banner} from '../../../components/Banner';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {ScrollBody} from '../../../components/ScrollBody';
+import {StatusCard} from '../../../components/StatusCard';
 import {useDataStore} from '../../../context/DataContext';
 import type {Action} from '../../../hooks/useAction';
 import {InvalidBackupError} from '../../../services/backup/errors';
 import {describeStorageFailure, type Notice} from '../../backup/backupMessages';
-import {StatusCard} from '../../backup/components/StatusCard';
 
 function describeFailure(t: TFunction, error: unknown): Notice {
   return error instanceof InvalidBackupError
