@@ -7,7 +7,7 @@ export type Fault = {
 } & ({effect: 'hang'} | {effect: 'reject'; message: string} | {effect: 'resolve'; result: unknown});
 
 /** What a Playwright test can do to the browser stand-ins, as `window.previewControls`. */
-export interface PreviewControls {
+interface PreviewControls {
   isScannerOpen(): boolean;
   scanCode(code: string): void;
   setCameraPermission(isGranted: boolean): void;

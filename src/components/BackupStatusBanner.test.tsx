@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {seedBackup} from '../../test/helpers/backup/seedBackup';
 import {createTestProduct, createTestSale, createTestStudent} from '../../test/helpers/factories';
-import {renderApp} from '../../test/helpers/renderApp';
+import {renderApp} from '../../test/helpers/screens/renderApp';
 
 it('warns when there is no backup', async () => {
   await renderApp();

@@ -1,48 +1,23 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {
-  addProduct,
   countSales,
   findCartSummary,
-  pressButton,
-  renderCashier,
-  seedCanteen,
-} from '../../test/helpers/cashierActions';
-import type {SqliteConnection} from '../platform/types';
-
-/** The cart holds three Teh Botol, for Rp12,000. */
-async function openCashPayment() {
-  const app = await renderCashier(seedCanteen);
-  await addProduct('Teh Botol', 3);
-  await pressButton('Cash');
-  await screen.findByText('Cash Payment');
-  return app;
-}
-
-function interceptCommit(connection: SqliteConnection, beforeCommit: () => Promise<void>): void {
-  const execute = connection.execute.bind(connection);
-  jest.spyOn(connection, 'execute').mockImplementation(async (sql, parameters) => {
-    if (sql === 'COMMIT') {
-      await beforeCommit();
-    }
-    return execute(sql, parameters);
-  });
-}
+  pressCartSheetButton,
+  renderCashPayment,
+} from '../../test/helpers/screens/cashier';
+import {pressButton, pressButtonTwice} from '../../test/helpers/screens/controls';
 
 test('Confirm pressed twice at once records one sale', async () => {
-  const {readData} = await openCashPayment();
-  const confirmButton = screen.getByRole('button', {name: 'Confirm payment'});
+  const {readData} = await renderCashPayment(3);
 
-  await act(async () => {
-    fireEvent.press(confirmButton);
-    fireEvent.press(confirmButton);
-  });
+  await pressButtonTwice('Confirm payment');
 
   await screen.findByText('Payment received');
   expect(await readData(countSales)).toBe(1);
 });
 
 test('after a sale, the payment screen has left the stack', async () => {
-  await openCashPayment();
+  await renderCashPayment(3);
 
   await pressButton('Confirm payment');
 
@@ -51,21 +26,19 @@ test('after a sale, the payment screen has left the stack', async () => {
 });
 
 test('Back during the write still leads to the receipt', async () => {
-  const {connection} = await openCashPayment();
-  let allowCommit = () => {};
-  const commitGate = new Promise<void>(resolve => (allowCommit = resolve));
-  interceptCommit(connection, () => commitGate);
+  const {pauseStatements} = await renderCashPayment(3);
+  const resumeCommit = pauseStatements('COMMIT');
 
   await pressButton('Confirm payment');
   await pressButton('Back');
-  allowCommit();
+  resumeCommit();
 
   expect(await screen.findByText('Payment received')).toBeOnTheScreen();
 });
 
 test('a full disk shows the cause, records nothing and keeps the cart', async () => {
-  const {connection, readData} = await openCashPayment();
-  interceptCommit(connection, () => Promise.reject(new Error('database or disk is full')));
+  const {failStatements, readData} = await renderCashPayment(3);
+  failStatements('COMMIT');
 
   await pressButton('Confirm payment');
 
@@ -76,7 +49,7 @@ test('a full disk shows the cause, records nothing and keeps the cart', async ()
 });
 
 test('a changed price records nothing, and the cart shows the new total', async () => {
-  const {connection, readData} = await openCashPayment();
+  const {connection, readData} = await renderCashPayment(3);
   await connection.execute('UPDATE Product SET price = 5000', []);
 
   await pressButton('Confirm payment');
@@ -91,7 +64,7 @@ test.each([
   ['active = 0', 'Teh Botol is no longer for sale'],
   ['id = id + 10', 'A product in the cart has been deleted'],
 ])('after the change %s, the cart says: %s', async (assignment, message) => {
-  const {connection} = await openCashPayment();
+  const {connection} = await renderCashPayment(3);
   await connection.execute('DELETE FROM StockMovement', []);
   await connection.execute(`UPDATE Product SET ${assignment}`, []);
 
@@ -101,13 +74,13 @@ test.each([
 });
 
 test('one tap reduces a refused cart to the stock, and it can then be sold', async () => {
-  const {connection, readData} = await openCashPayment();
+  const {connection, readData} = await renderCashPayment(3);
   await connection.execute('UPDATE Product SET stock = 2', []);
   await pressButton('Confirm payment');
 
   await pressButton('Keep what is available');
   await screen.findByLabelText('Quantity of Teh Botol: 2');
-  await pressButton('Cash');
+  await pressCartSheetButton('Cash');
   await pressButton('Confirm payment');
 
   await screen.findByText('Payment received');

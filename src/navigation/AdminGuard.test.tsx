@@ -1,17 +1,20 @@
 import {act, screen} from '@testing-library/react-native';
-import {openAdminArea, pressAdminArea, submitAdminPassword} from '../../test/helpers/adminActions';
-import {renderApp} from '../../test/helpers/renderApp';
+import {
+  openAdminArea,
+  renderAdminArea,
+  submitAdminPassword,
+} from '../../test/helpers/screens/adminArea';
+import {fillField, openTab, pressButton} from '../../test/helpers/screens/controls';
 
 const MINUTE = 60_000;
 
 async function renderUnlockedSettings() {
-  const app = await renderApp();
-  await openAdminArea(app.user, 'Settings');
+  const app = await renderAdminArea('Settings');
   await screen.findByText('Change password');
   return app;
 }
 
-/** Runs the capture phase of a touch, which `user.press` skips. Returns whether it was dropped. */
+/** Runs the capture phase of a touch, which `pressControl` skips. Returns whether it was dropped. */
 async function touchAdminScreen() {
   const guardView = screen.UNSAFE_root.findAll(
     node =>
@@ -40,8 +43,8 @@ it('covers a visible admin screen after 10 minutes without use', async () => {
 });
 
 it('hides an open sheet when the session expires', async () => {
-  const {platform, user} = await renderUnlockedSettings();
-  await user.press(screen.getByText('Regenerate card key'));
+  const {platform} = await renderUnlockedSettings();
+  await pressButton('Regenerate card key');
   await screen.findByText('Regenerate key');
 
   platform.clock.advanceTime(10 * MINUTE);
@@ -77,24 +80,24 @@ it('drops a touch that finds the session expired', async () => {
 });
 
 it('does not extend the session on use of the Cashier', async () => {
-  const {platform, user} = await renderUnlockedSettings();
-  await user.press(screen.getByRole('button', {name: 'Back'}));
+  const {platform} = await renderUnlockedSettings();
+  await pressButton('Back');
 
   platform.clock.advanceTime(9 * MINUTE);
-  await user.press(screen.getByRole('tab', {name: 'Cashier'}));
+  await openTab('Cashier');
   platform.clock.advanceTime(MINUTE);
-  await pressAdminArea(user, 'Settings');
+  await openAdminArea('Settings');
 
   expect(await findPrompt()).toBeOnTheScreen();
 });
 
 it('keeps typed text across an expiry', async () => {
-  const {platform, user} = await renderUnlockedSettings();
-  await user.press(screen.getByText('School name and logo'));
-  await user.paste(await screen.findByLabelText('School name'), 'Pondok Darul Ulum');
+  const {platform} = await renderUnlockedSettings();
+  await pressButton('School name and logo');
+  await fillField('School name', 'Pondok Darul Ulum');
 
   platform.clock.advanceTime(10 * MINUTE);
-  await submitAdminPassword(user);
+  await submitAdminPassword();
 
   expect(await screen.findByLabelText('School name')).toHaveDisplayValue('Pondok Darul Ulum');
 });

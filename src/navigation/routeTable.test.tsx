@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {renderApp} from '../../test/helpers/renderApp';
+import {renderApp} from '../../test/helpers/screens/renderApp';
 import {ADMIN_SCREENS, PUBLIC_SCREENS} from './routeTable';
 
 it('opens only the selling and history screens to the cashier', () => {

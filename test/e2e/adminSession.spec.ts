@@ -17,9 +17,11 @@ test('acceptance 11: five wrong passwords lock entry for 60 seconds', async ({
   const unlockButton = page.getByRole('button', {name: 'Unlock', exact: true});
   await new DashboardDriver(page, t).openArea('settings');
 
-  for (let attemptIndex = 0; attemptIndex < 5; attemptIndex++) {
+  for (const remainingCount of [4, 3, 2, 1]) {
     await unlock.submitPassword(OTHER_PASSWORD);
+    await expect(page.getByText(new RegExp(`${remainingCount} tr(y|ies) left`))).toBeVisible();
   }
+  await unlock.submitPassword(OTHER_PASSWORD);
   await expect(page.getByText('Too many wrong tries')).toBeVisible();
 
   await page.clock.fastForward(45_000);
@@ -34,8 +36,7 @@ test('acceptance 11: five wrong passwords lock entry for 60 seconds', async ({
 test('a touch of an admin screen extends the session', async ({openApp, page, t}) => {
   await page.clock.install();
   await openApp();
-  await new DashboardDriver(page, t).openArea('settings');
-  await new AdminUnlockDriver(page, t).submitPassword();
+  await new DashboardDriver(page, t).unlockArea('settings');
   await expect(page.getByRole('heading', {name: 'Settings'})).toBeVisible();
 
   await page.clock.fastForward('09:00');
@@ -55,8 +56,7 @@ test('a card from before the key was regenerated is refused', async ({openApp, p
   });
   const settings = new SettingsDriver(page, t);
   const cashier = new CashierDriver(page, t);
-  await new DashboardDriver(page, t).openArea('settings');
-  await new AdminUnlockDriver(page, t).submitPassword();
+  await new DashboardDriver(page, t).unlockArea('settings');
 
   await settings.pressRow('Regenerate card key');
   await settings.confirmKeyRegeneration(DEMO_PASSWORD);

@@ -1,5 +1,3 @@
-import type {Page} from '@playwright/test';
-import type {TFunction} from 'i18next';
 import {readFileSync, writeFileSync} from 'node:fs';
 import {DEMO_PASSWORD} from '../../dev/demoPassword';
 import type {ServiceContext} from '../../src/services/serviceContext';
@@ -14,8 +12,9 @@ import {readAllTables} from '../helpers/readAllTables';
 import {BackupDriver} from './drivers/backup';
 import {BalancePaymentDriver} from './drivers/balancePayment';
 import {CashierDriver} from './drivers/cashier';
-import {CashPaymentDriver} from './drivers/cashPayment';
 import {DashboardDriver} from './drivers/dashboard';
+import {ReceiptDriver} from './drivers/receipt';
+import {sellForCash} from './drivers/sellForCash';
 import {expect, test} from './support/fixtures';
 
 async function seedCanteen(context: ServiceContext) {
@@ -23,17 +22,6 @@ async function seedCanteen(context: ServiceContext) {
   await createTestSale(context, {items: [{product}]});
   const student = await createTestStudent(context, {balance: 20_000});
   return {student, card: await createTestCard(context, student)};
-}
-
-async function sellForCash(page: Page, t: TFunction): Promise<void> {
-  const cashier = new CashierDriver(page, t);
-  const cashPayment = new CashPaymentDriver(page, t);
-  await cashier.open();
-  await cashier.addProduct('Teh Botol');
-  await cashier.startCashPayment();
-  await cashPayment.chooseQuickAmount(5_000);
-  await cashPayment.confirm();
-  await page.getByRole('button', {name: t('receipt.newSale')}).click();
 }
 
 test('acceptance 9: a restore removes the sale made after the backup', async ({
@@ -46,7 +34,7 @@ test('acceptance 9: a restore removes the sale made after the backup', async ({
   await backup.unlockAndOpen();
   const file = await backup.downloadBackup();
   expect(file.name).toMatch(/^canteen-backup-20270110-\d{4}\.zip$/);
-  await sellForCash(page, t);
+  await sellForCash(page, t, 'Teh Botol');
   await dashboard.open();
   await expect(dashboard.getTodaySales()).toHaveText('Rp8,000');
 
@@ -69,7 +57,7 @@ test('acceptance 10: a backup with an altered byte is refused', async ({openApp,
   const bytes = readFileSync(path);
   bytes[Math.floor(bytes.length / 2)] ^= 0xff;
   writeFileSync(path, bytes);
-  await sellForCash(page, t);
+  await sellForCash(page, t, 'Teh Botol');
   const tablesBefore = await app.readData(({db}) => readAllTables(db));
 
   const dashboard = new DashboardDriver(page, t);
@@ -103,7 +91,7 @@ test('an old card pays on a new device after a restore', async ({openApp, t}) =>
   await newApp.scanCode(oldApp.seeded.card);
   await new BalancePaymentDriver(newApp.page, t).charge(4_000);
 
-  await expect(newApp.page.getByRole('button', {name: t('receipt.newSale')})).toBeVisible();
+  await expect(new ReceiptDriver(newApp.page, t).getPaymentNotice()).toBeVisible();
   const student = await newApp.readData(({db}) => getStudent(db, oldApp.seeded.student.id));
   expect(student.balance).toBe(16_000);
 });

@@ -1,9 +1,11 @@
 import {getProduct} from '../../src/services/productService';
 import {createTestProduct} from '../helpers/factories';
+import {readPdfText} from '../pdf/readPdf';
 import {CashierDriver} from './drivers/cashier';
 import {CashPaymentDriver} from './drivers/cashPayment';
+import {ReceiptDriver} from './drivers/receipt';
+import {sellForCash} from './drivers/sellForCash';
 import {expect, test} from './support/fixtures';
-import {readPdfText} from './support/readPdfText';
 
 test('acceptance 3: a cash sale stops at the stock, gives change and makes a receipt', async ({
   openApp,
@@ -15,6 +17,7 @@ test('acceptance 3: a cash sale stops at the stock, gives change and makes a rec
   });
   const cashier = new CashierDriver(page, t);
   const payment = new CashPaymentDriver(page, t);
+  const receipt = new ReceiptDriver(page, t);
 
   await cashier.open();
   await cashier.addProduct('Teh Botol');
@@ -31,11 +34,9 @@ test('acceptance 3: a cash sale stops at the stock, gives change and makes a rec
   await expect(payment.getChange()).toContainText('Rp4,000');
   await payment.confirm();
 
-  await expect(page.getByLabel(t('receipt.preview'))).toBeVisible();
-  const receipt = await app.captureDownload(() =>
-    page.getByRole('button', {name: t('documents.printOrShare')}).click(),
-  );
-  const receiptText = await readPdfText(receipt.path);
+  await expect(receipt.getPreview()).toBeVisible();
+  const pdf = await app.captureDownload(() => receipt.shareReceipt());
+  const receiptText = await readPdfText(pdf.path);
   expect(receiptText).toContain('20270110-0001');
   expect(receiptText).toMatch(/Teh Botol\s+4 × Rp4,000\s+Rp16,000/);
   expect(receiptText).toMatch(/Total\s+Rp16,000\s+Cash\s+Rp20,000\s+Change\s+Rp4,000/);
@@ -49,13 +50,8 @@ test('three taps record a sale, and the next customer starts with an empty cart'
 }) => {
   await openApp({seed: context => createTestProduct(context, {stock: 10})});
   const cashier = new CashierDriver(page, t);
-  await cashier.open();
 
-  await cashier.addProduct('Teh Botol');
-  await cashier.startCashPayment();
-  await new CashPaymentDriver(page, t).confirm();
-
-  await page.getByRole('button', {name: 'New sale'}).click();
+  await sellForCash(page, t, 'Teh Botol');
   await expect(cashier.getTile('Teh Botol')).toContainText('9 in stock');
   await expect(cashier.getCartSummary()).toBeHidden();
 });

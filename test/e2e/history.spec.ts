@@ -1,8 +1,9 @@
 import {createTestProduct, createTestSale} from '../helpers/factories';
 import {seedThreeDays} from '../helpers/salesSeeds';
+import {readPdfText} from '../pdf/readPdf';
 import {HistoryDriver} from './drivers/history';
+import {ReceiptDriver} from './drivers/receipt';
 import {TransactionDetailDriver} from './drivers/transactionDetail';
-import {readPdfText} from './support/readPdfText';
 import {expect, test} from './support/fixtures';
 
 test('filters by dates and payment method', async ({openApp, page, t}) => {
@@ -47,9 +48,7 @@ test('reprints a receipt with the balance after that sale', async ({openApp, pag
   await history.openSale('20270110-0002');
 
   await new TransactionDetailDriver(page, t).reprintReceipt();
-  const pdf = await app.captureDownload(() =>
-    page.getByRole('button', {name: t('documents.printOrShare')}).click(),
-  );
+  const pdf = await app.captureDownload(() => new ReceiptDriver(page, t).shareReceipt());
 
   const text = await readPdfText(pdf.path);
   expect(text).toContain('20270110-0002');

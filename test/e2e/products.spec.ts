@@ -1,13 +1,11 @@
 import {createTestProduct} from '../helpers/factories';
 import {AddStockDriver} from './drivers/addStock';
-import {AdminUnlockDriver} from './drivers/adminUnlock';
-import {CashierDriver} from './drivers/cashier';
-import {CashPaymentDriver} from './drivers/cashPayment';
 import {DashboardDriver} from './drivers/dashboard';
 import {HistoryDriver} from './drivers/history';
 import {goBack} from './drivers/navigation';
 import {ProductFormDriver} from './drivers/productForm';
 import {SearchListDriver} from './drivers/searchList';
+import {sellForCash} from './drivers/sellForCash';
 import {TransactionDetailDriver} from './drivers/transactionDetail';
 import {expect, test} from './support/fixtures';
 
@@ -21,8 +19,7 @@ test('acceptance 2: a new product with stock in 10 and out 6 is low on stock', a
   const products = new SearchListDriver(page, t, 'products');
   const form = new ProductFormDriver(page, t);
   const addStock = new AddStockDriver(page, t);
-  await dashboard.openArea('products');
-  await new AdminUnlockDriver(page, t).submitPassword();
+  await dashboard.unlockArea('products');
   await products.openNewForm();
   await form.fillFields({name: 'Teh Botol', price: '4000'});
   await form.save();
@@ -44,20 +41,14 @@ test('acceptance 2: a new product with stock in 10 and out 6 is low on stock', a
 
 test('acceptance 4: a sale keeps its price after the price changes', async ({openApp, page, t}) => {
   await openApp({seed: context => createTestProduct(context, {price: 4_000, stock: 10})});
-  const cashier = new CashierDriver(page, t);
   const dashboard = new DashboardDriver(page, t);
   const products = new SearchListDriver(page, t, 'products');
   const form = new ProductFormDriver(page, t);
   const history = new HistoryDriver(page, t);
-  await cashier.open();
-  await cashier.addProduct('Teh Botol');
-  await cashier.startCashPayment();
-  await new CashPaymentDriver(page, t).confirm();
-  await page.getByRole('button', {name: 'New sale'}).click();
+  await sellForCash(page, t, 'Teh Botol');
 
   await dashboard.open();
-  await dashboard.openArea('products');
-  await new AdminUnlockDriver(page, t).submitPassword();
+  await dashboard.unlockArea('products');
   await products.openItem('Teh Botol');
   await form.fillFields({price: '5000'});
   await form.save();
@@ -79,8 +70,7 @@ test('several products are entered with their first stock without leaving the fo
   await openApp();
   const products = new SearchListDriver(page, t, 'products');
   const form = new ProductFormDriver(page, t);
-  await new DashboardDriver(page, t).openArea('products');
-  await new AdminUnlockDriver(page, t).submitPassword();
+  await new DashboardDriver(page, t).unlockArea('products');
   await products.openNewForm();
 
   await form.fillFields({name: 'Bakwan', price: '1000'});

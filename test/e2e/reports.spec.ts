@@ -1,7 +1,7 @@
 import {seedThreeDays} from '../helpers/salesSeeds';
+import {readPdfText} from '../pdf/readPdf';
 import {ReportsDriver} from './drivers/reports';
 import {expect, test} from './support/fixtures';
-import {readPdfText} from './support/readPdfText';
 
 test('shares the daily report as a PDF', async ({openApp, page, t}) => {
   const app = await openApp({seed: seedThreeDays});

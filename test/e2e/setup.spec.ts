@@ -1,9 +1,10 @@
 import {DEMO_PASSWORD} from '../../dev/demoPassword';
-import {CashierDriver} from './drivers/cashier';
 import {AdminUnlockDriver} from './drivers/adminUnlock';
+import {CashierDriver} from './drivers/cashier';
 import {CashPaymentDriver} from './drivers/cashPayment';
 import {DashboardDriver} from './drivers/dashboard';
 import {ProductFormDriver} from './drivers/productForm';
+import {ReceiptDriver} from './drivers/receipt';
 import {SetupWizardDriver} from './drivers/setupWizard';
 import {expect, test} from './support/fixtures';
 
@@ -36,5 +37,5 @@ test('an admin gets from the wizard to a first sale', async ({openApp, page, t})
   await cashier.startCashPayment();
   await new CashPaymentDriver(page, t).confirm();
 
-  await expect(page.getByText('Payment received')).toBeVisible();
+  await expect(new ReceiptDriver(page, t).getPaymentNotice()).toBeVisible();
 });

@@ -2,12 +2,12 @@ import {PAGE_SIZE} from '../../src/database/rows';
 import {topUpBalance} from '../../src/services/balanceService';
 import type {ServiceContext} from '../../src/services/serviceContext';
 import {createTestCard, createTestProduct, createTestStudent} from '../helpers/factories';
-import {AdminUnlockDriver} from './drivers/adminUnlock';
 import {BalanceEntryDriver} from './drivers/balanceEntry';
 import {BalancePaymentDriver} from './drivers/balancePayment';
 import {CashierDriver} from './drivers/cashier';
 import {DashboardDriver} from './drivers/dashboard';
 import {goBack} from './drivers/navigation';
+import {ReceiptDriver} from './drivers/receipt';
 import {SearchListDriver} from './drivers/searchList';
 import {StudentDetailDriver} from './drivers/studentDetail';
 import {StudentFormDriver} from './drivers/studentForm';
@@ -30,8 +30,7 @@ test('acceptance 7: a top-up of 20,000 and a purchase of 12,000 leave 8,000', as
   const topUp = new BalanceEntryDriver(page, t);
   const cashier = new CashierDriver(page, t);
   const detail = new StudentDetailDriver(page, t);
-  await dashboard.openArea('topUp');
-  await new AdminUnlockDriver(page, t).submitPassword();
+  await dashboard.unlockArea('topUp');
   await students.openItem('Ahmad Fauzi');
   await topUp.selectQuickAmount(20_000);
   await topUp.confirmEntry('topUp');
@@ -43,7 +42,7 @@ test('acceptance 7: a top-up of 20,000 and a purchase of 12,000 leave 8,000', as
   await cashier.startBalancePayment();
   await app.scanCode(app.seeded);
   await new BalancePaymentDriver(page, t).charge(12_000);
-  await page.getByRole('button', {name: 'New sale'}).click();
+  await new ReceiptDriver(page, t).startNewSale();
 
   await dashboard.open();
   await dashboard.openArea('students');
@@ -57,8 +56,7 @@ test('the cashier refuses a replaced card with "Card replaced"', async ({openApp
   const app = await openApp({seed: seedCanteen});
   const detail = new StudentDetailDriver(page, t);
   const cashier = new CashierDriver(page, t);
-  await new DashboardDriver(page, t).openArea('students');
-  await new AdminUnlockDriver(page, t).submitPassword();
+  await new DashboardDriver(page, t).unlockArea('students');
   await new SearchListDriver(page, t, 'students').openItem('Ahmad Fauzi');
   await detail.expandActions();
   await detail.openSheet('replaceCard');
@@ -78,8 +76,7 @@ test('the cashier refuses a replaced card with "Card replaced"', async ({openApp
 test('the next student of a class is entered from the keyboard', async ({openApp, page, t}) => {
   await openApp();
   const form = new StudentFormDriver(page, t);
-  await new DashboardDriver(page, t).openArea('students');
-  await new AdminUnlockDriver(page, t).submitPassword();
+  await new DashboardDriver(page, t).unlockArea('students');
   await new SearchListDriver(page, t, 'students').openNewForm();
   await form.fillFields({studentNo: '0041', name: 'Siti Aminah', className: '7B'});
   await form.saveAndAddAnother();
@@ -103,8 +100,7 @@ test('scrolling the ledger loads the entries beyond its first page', async ({ope
       }
     },
   });
-  await new DashboardDriver(page, t).openArea('students');
-  await new AdminUnlockDriver(page, t).submitPassword();
+  await new DashboardDriver(page, t).unlockArea('students');
   await new SearchListDriver(page, t, 'students').openItem('Ahmad Fauzi');
   await new StudentDetailDriver(page, t).getBalance().hover();
 

@@ -1,38 +1,32 @@
-import {mkdtempSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
+import {cpSync} from 'node:fs';
 import {join} from 'node:path';
 import {openDb} from '../../src/database/db';
 import {applyMigrations} from '../../src/database/migrate';
 import {CANTEEN_MIGRATIONS} from '../../src/database/migrations';
 import type {ServiceContext} from '../../src/services/serviceContext';
 import {closePdfBrowser} from '../platform/nodePdf';
-import {createNodeServices, type NodeServices} from '../platform/nodeServices';
-import {createTestClock, type TestClock} from '../platform/testClock';
-
-export interface TestServices extends NodeServices {
-  rootDirectory: string;
-  clock: TestClock;
-}
+import {createDevice, createTemporaryDirectory, deleteDevice, type TestServices} from './device';
 
 export type TestContext = TestServices & ServiceContext;
 
 const servicesInUse: TestServices[] = [];
 
-afterEach(() => {
-  for (const {sqlite, rootDirectory} of servicesInUse.splice(0)) {
-    sqlite.closeConnections();
-    rmSync(rootDirectory, {recursive: true, force: true, maxRetries: 3});
-  }
-});
+afterEach(() => servicesInUse.splice(0).forEach(deleteDevice));
 
 afterAll(closePdfBrowser);
 
 /** Returns the stand-ins of a device with no data. Its files are deleted after the test. */
 export function createTestServices(): TestServices {
-  const rootDirectory = mkdtempSync(join(tmpdir(), 'sangu-test-'));
-  const services = {...createNodeServices(rootDirectory), rootDirectory, clock: createTestClock()};
+  const services = createDevice(createTemporaryDirectory());
   servicesInUse.push(services);
   return services;
+}
+
+/** Copies the files as they are now, WAL included, as a killed process leaves them. */
+export function copyDevice({rootDirectory}: TestServices): TestServices {
+  const copy = createTestServices();
+  cpSync(rootDirectory, copy.rootDirectory, {recursive: true});
+  return copy;
 }
 
 /** Returns a context on a migrated database with no school. Its files are deleted after the test. */

@@ -34,6 +34,11 @@ export function readPdfPages(pdfPath: string): Promise<PdfPage[]> {
   return inspectPdf(pdfPath);
 }
 
+/** Returns the text of every page, with one text run on each line. */
+export async function readPdfText(pdfPath: string): Promise<string> {
+  return (await readPdfPages(pdfPath)).map(page => page.text).join('\n');
+}
+
 export async function rasterizePdf(pdfPath: string): Promise<PageImage[]> {
   const pages: {pngBase64: string}[] = await inspectPdf(pdfPath, String(PIXELS_PER_MILLIMETRE));
   return Promise.all(

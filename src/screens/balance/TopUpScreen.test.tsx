@@ -1,11 +1,17 @@
 import {screen} from '@testing-library/react-native';
 import {createTestCard, createTestStudent} from '../../../test/helpers/factories';
-import {renderAdminArea} from '../../../test/helpers/renderAdminArea';
+import {renderAdminArea} from '../../../test/helpers/screens/adminArea';
+import {
+  fillField,
+  pressButton,
+  pressButtonTwice,
+  selectOption,
+} from '../../../test/helpers/screens/controls';
 import {listLedgerEntries} from '../../services/balanceService';
 
 async function renderTopUp(overrides: Parameters<typeof createTestStudent>[1] = {}) {
   const app = await renderAdminArea('Top-up', context => createTestStudent(context, overrides));
-  await app.pressButton('Ahmad Fauzi');
+  await pressButton('Ahmad Fauzi');
 
   async function readLedger() {
     return (await app.readData(({db}) => listLedgerEntries(db, app.seeded.id, null))).items;
@@ -14,20 +20,20 @@ async function renderTopUp(overrides: Parameters<typeof createTestStudent>[1] = 
 }
 
 test('a quick amount replaces the amount and shows the resulting balance', async () => {
-  const app = await renderTopUp({balance: 5_000});
-  await app.selectOption('50k');
+  await renderTopUp({balance: 5_000});
+  await selectOption('50k');
 
-  await app.selectOption('20k');
+  await selectOption('20k');
 
   expect(screen.getByLabelText('Balance after Rp25,000')).toBeOnTheScreen();
 });
 
 test('a typed amount is recorded with its note', async () => {
   const app = await renderTopUp();
-  await app.fillField('Amount', 'Rp75.000');
-  await app.fillField('Note (optional)', 'January allowance');
+  await fillField('Amount', 'Rp75.000');
+  await fillField('Note (optional)', 'January allowance');
 
-  await app.pressButton('Confirm top-up');
+  await pressButton('Confirm top-up');
 
   expect(await screen.findByText('+Rp75,000')).toBeOnTheScreen();
   expect(await app.readLedger()).toMatchObject([{amount: 75_000, note: 'January allowance'}]);
@@ -35,9 +41,9 @@ test('a typed amount is recorded with its note', async () => {
 
 test('a double press records one top-up', async () => {
   const app = await renderTopUp();
-  await app.selectOption('20k');
+  await selectOption('20k');
 
-  await app.pressButtonTwice('Confirm top-up');
+  await pressButtonTwice('Confirm top-up');
 
   await screen.findByText('Top-up recorded');
   expect(await app.readLedger()).toMatchObject([{balanceAfter: 20_000}]);
@@ -48,23 +54,23 @@ test.each([
   ['999', 'A top-up must be from Rp1,000 to Rp10,000,000'],
   ['12,5', 'Enter whole rupiah without decimals, such as 12,500'],
 ])('the amount "%s" is kept and refused beside its field', async (text, message) => {
-  const app = await renderTopUp();
-  await app.fillField('Amount', text);
+  await renderTopUp();
+  await fillField('Amount', text);
 
-  await app.pressButton('Confirm top-up');
+  await pressButton('Confirm top-up');
 
   expect(await screen.findByHintText(message)).toHaveDisplayValue(text);
 });
 
 test('a retry after a failed save records the kept amount once', async () => {
   const app = await renderTopUp();
-  await app.selectOption('20k');
-  app.failStatements('INSERT INTO BalanceEntry');
-  await app.pressButton('Confirm top-up');
+  await selectOption('20k');
+  const clearFault = app.failStatements('INSERT INTO BalanceEntry');
+  await pressButton('Confirm top-up');
   await screen.findByText(/Device storage is full/);
-  app.failStatements(null);
+  clearFault();
 
-  await app.pressButton('Confirm top-up');
+  await pressButton('Confirm top-up');
 
   await screen.findByText('Top-up recorded');
   expect(await app.readLedger()).toMatchObject([{balanceAfter: 20_000}]);
@@ -78,20 +84,20 @@ test('an inactive student is explained and cannot be confirmed', async () => {
 });
 
 test('leaving before confirming asks first', async () => {
-  const app = await renderTopUp();
-  await app.selectOption('20k');
+  await renderTopUp();
+  await selectOption('20k');
 
-  await app.pressButton('Back');
+  await pressButton('Back');
 
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });
 
 test('"Done" returns to the picker, which shows the new balance', async () => {
-  const app = await renderTopUp();
-  await app.selectOption('20k');
-  await app.pressButton('Confirm top-up');
+  await renderTopUp();
+  await selectOption('20k');
+  await pressButton('Confirm top-up');
 
-  await app.pressButton('Done');
+  await pressButton('Done');
 
   expect(await screen.findByRole('button', {name: 'Rp20,000'})).toHaveTextContent(/Ahmad Fauzi/);
 });
@@ -104,11 +110,11 @@ test('in a queue, the next card is scanned without reopening the scanner', async
       await createTestStudent(context, {name: 'Siti Aminah'}),
     ),
   }));
-  await app.pressButton('Scan card');
+  await pressButton('Scan card');
   await app.scanCode(app.seeded.firstCard);
-  await app.selectOption('20k');
-  await app.pressButton('Confirm top-up');
-  await app.pressButton('Done');
+  await selectOption('20k');
+  await pressButton('Confirm top-up');
+  await pressButton('Done');
 
   await app.scanCode(app.seeded.secondCard);
 

@@ -1,16 +1,16 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {DEMO_PASSWORD} from '../../../dev/demoPassword';
+import {createTestCard, createTestStudent} from '../../../test/helpers/factories';
+import {openAdminArea} from '../../../test/helpers/screens/adminArea';
 import {
   addProduct,
   countSales,
   findCartSummary,
-  openTab,
-  pressButton,
   renderCashier,
   seedCanteen,
-} from '../../../test/helpers/cashierActions';
-import {createTestPlatform} from '../../../test/helpers/createTestPlatform';
-import {createTestCard, createTestStudent} from '../../../test/helpers/factories';
+} from '../../../test/helpers/screens/cashier';
+import {fillField, pressButton, pressButtonTwice} from '../../../test/helpers/screens/controls';
+import {createTestPlatform} from '../../../test/helpers/screens/createTestPlatform';
 import {replaceLostCard} from '../../services/cardService';
 import type {ServiceContext} from '../../services/serviceContext';
 import {getStudent} from '../../services/studentService';
@@ -42,8 +42,8 @@ async function openBalancePayment(platform = createTestPlatform()) {
 
 async function typeStudentNumber(studentNo: string, password: string): Promise<void> {
   await pressButton('Type student number');
-  fireEvent.changeText(screen.getByLabelText('Student number'), studentNo);
-  fireEvent.changeText(screen.getByLabelText('Admin password'), password);
+  await fillField('Student number', studentNo);
+  await fillField('Admin password', password);
   await pressButton('Find student');
 }
 
@@ -60,12 +60,8 @@ test('a card shows the student and the balance after the sale', async () => {
 test('Charge pressed twice at once charges once', async () => {
   const {scanCode, seeded, readData} = await openBalancePayment();
   await scanCode(seeded.cards.valid);
-  const chargeButton = await screen.findByRole('button', {name: 'Charge Rp4,000'});
 
-  await act(async () => {
-    fireEvent.press(chargeButton);
-    fireEvent.press(chargeButton);
-  });
+  await pressButtonTwice('Charge Rp4,000');
 
   await screen.findByText('Payment received');
   expect(await readData(countSales)).toBe(1);
@@ -122,18 +118,14 @@ test('a refused card can be followed by cash', async () => {
 });
 
 test('without the camera, a typed student number pays and leaves the admin locked', async () => {
-  const platform = createTestPlatform();
-  platform.camera.checkPermission.mockResolvedValue(false);
-  platform.camera.requestPermission.mockResolvedValue(false);
-  await openBalancePayment(platform);
+  await openBalancePayment(createTestPlatform({isCameraPermitted: false}));
   await screen.findByText('Camera access is off');
 
   await typeStudentNumber('240001', DEMO_PASSWORD);
   await pressButton('Charge Rp4,000');
   await pressButton('New sale');
 
-  await openTab('Admin');
-  await pressButton(/Products/);
+  await openAdminArea('Products');
   expect(await screen.findByText('Admin Unlock')).toBeOnTheScreen();
 });
 

@@ -1,15 +1,24 @@
 import {screen} from '@testing-library/react-native';
 import {DEMO_PASSWORD} from '../../../dev/demoPassword';
-import {renderCardPrinting} from '../../../test/helpers/documents/cardActions';
+import {renderAdminArea} from '../../../test/helpers/screens/adminArea';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  selectOption,
+} from '../../../test/helpers/screens/controls';
+import {seedTwoClasses} from '../../../test/helpers/studentSeeds';
+
+const SEARCH_LABEL = 'Search name or number';
 
 it('cannot print until a student is selected', async () => {
-  await renderCardPrinting();
+  await renderAdminArea('Cards', seedTwoClasses);
 
   expect(await screen.findByRole('button', {name: 'Print cards'})).toBeDisabled();
 });
 
 it("previews the selected student's card", async () => {
-  const {pressControl} = await renderCardPrinting();
+  await renderAdminArea('Cards', seedTwoClasses);
 
   await pressControl('checkbox', /Siti Aminah/);
 
@@ -17,7 +26,7 @@ it("previews the selected student's card", async () => {
 });
 
 it('selects every active student', async () => {
-  const {pressControl} = await renderCardPrinting();
+  await renderAdminArea('Cards', seedTwoClasses);
 
   await pressControl('checkbox', /Select all/);
 
@@ -26,7 +35,7 @@ it('selects every active student', async () => {
 });
 
 it('clears the selection when "Select all" is pressed again', async () => {
-  const {pressControl} = await renderCardPrinting();
+  await renderAdminArea('Cards', seedTwoClasses);
   await pressControl('checkbox', /Select all/);
 
   await pressControl('checkbox', /Select all/);
@@ -35,19 +44,19 @@ it('clears the selection when "Select all" is pressed again', async () => {
 });
 
 it('selects one class', async () => {
-  const {pressControl} = await renderCardPrinting();
+  await renderAdminArea('Cards', seedTwoClasses);
 
-  await pressControl('radio', '8A');
+  await selectOption('8A');
   await pressControl('checkbox', /Select all of class 8A/);
 
   expect(screen.getByText('2 cards · 1 page')).toBeOnTheScreen();
 });
 
 it('keeps the selection while a search hides it', async () => {
-  const {pressControl, user} = await renderCardPrinting();
+  await renderAdminArea('Cards', seedTwoClasses);
   await pressControl('checkbox', /Ahmad Fauzi/);
 
-  await user.paste(screen.getByRole('searchbox'), 'siti');
+  await fillField(SEARCH_LABEL, 'siti');
   await pressControl('checkbox', /Siti Aminah/);
 
   expect(screen.queryByRole('checkbox', {name: /Ahmad Fauzi/})).toBeNull();
@@ -55,49 +64,49 @@ it('keeps the selection while a search hides it', async () => {
 });
 
 it('resets a search and a class filter that match nobody', async () => {
-  const {pressControl, user} = await renderCardPrinting();
-  await pressControl('radio', '7B');
-  await user.paste(screen.getByRole('searchbox'), 'ahmad');
+  await renderAdminArea('Cards', seedTwoClasses);
+  await selectOption('7B');
+  await fillField(SEARCH_LABEL, 'ahmad');
 
-  await pressControl('button', 'Show all');
+  await pressButton('Show all');
 
   expect(await screen.findByText('3 students')).toBeOnTheScreen();
 });
 
 it('leads to the student form when there are no students', async () => {
-  const {pressControl} = await renderCardPrinting({seed: async () => undefined});
+  await renderAdminArea('Cards');
 
-  await pressControl('button', 'Add student');
+  await pressButton('Add student');
 
   expect(await screen.findByLabelText('Student number')).toBeOnTheScreen();
 });
 
 it('preselects the student from whose page it was opened', async () => {
-  const {pressControl} = await renderCardPrinting({areaName: 'Students'});
-  await pressControl('button', /Siti Aminah/);
+  await renderAdminArea('Students', seedTwoClasses);
+  await pressButton(/Siti Aminah/);
 
-  await pressControl('button', 'Print card');
+  await pressButton('Print card');
 
   expect(await screen.findByRole('checkbox', {name: /Siti Aminah/})).toBeChecked();
   expect(screen.getByText('1 card · 1 page')).toBeOnTheScreen();
 });
 
 it('marks a preselected student who is inactive', async () => {
-  const {pressControl} = await renderCardPrinting({areaName: 'Students'});
-  await pressControl('button', /Dewi Lestari/);
+  await renderAdminArea('Students', seedTwoClasses);
+  await pressButton(/Dewi Lestari/);
 
-  await pressControl('button', 'Print card');
+  await pressButton('Print card');
 
   expect(await screen.findByRole('checkbox', {name: /Dewi Lestari/})).toHaveTextContent(/Inactive/);
 });
 
 it('preselects every active student after the card key is regenerated', async () => {
-  const {pressControl, user} = await renderCardPrinting({areaName: 'Settings'});
-  await pressControl('button', /Regenerate card key/);
-  await user.paste(await screen.findByLabelText('Admin password'), DEMO_PASSWORD);
-  await pressControl('button', 'Regenerate key');
+  await renderAdminArea('Settings', seedTwoClasses);
+  await pressButton(/Regenerate card key/);
+  await fillField('Admin password', DEMO_PASSWORD);
+  await pressButton('Regenerate key');
 
-  await pressControl('button', 'Print all cards');
+  await pressButton('Print all cards');
 
   expect(await screen.findByText('3 cards · 1 page')).toBeOnTheScreen();
 });

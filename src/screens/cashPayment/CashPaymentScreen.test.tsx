@@ -1,44 +1,32 @@
-import {fireEvent, screen} from '@testing-library/react-native';
-import {
-  addProduct,
-  pressButton,
-  renderCashier,
-  seedCanteen,
-} from '../../../test/helpers/cashierActions';
+import {screen} from '@testing-library/react-native';
+import {renderCashPayment} from '../../../test/helpers/screens/cashier';
+import {fillField, pressButton, selectOption} from '../../../test/helpers/screens/controls';
 
-/** The total is Rp16,000. */
-async function openCashPayment(): Promise<void> {
-  await renderCashier(seedCanteen);
-  await addProduct('Teh Botol', 4);
-  await pressButton('Cash');
-  await screen.findByText('Cash Payment');
-}
+// Each test pays for four Teh Botol, which cost Rp16,000.
 
 const getConfirmButton = () => screen.getByRole('button', {name: 'Confirm payment'});
-const chooseQuickAmount = (name: string) => fireEvent.press(screen.getByRole('radio', {name}));
-const typeAmount = (text: string) => fireEvent.changeText(screen.getByLabelText('Received'), text);
 
 test('the exact amount is preselected', async () => {
-  await openCashPayment();
+  await renderCashPayment(4);
 
   expect(screen.getByRole('radio', {name: 'Exact amount'})).toBeChecked();
   expect(getConfirmButton()).toBeEnabled();
 });
 
 test('a quick button sets the amount and does not add to it', async () => {
-  await openCashPayment();
+  await renderCashPayment(4);
 
-  chooseQuickAmount('20k');
-  chooseQuickAmount('20k');
+  await selectOption('20k');
+  await selectOption('20k');
 
   expect(screen.getByLabelText('Received')).toHaveDisplayValue('Rp20,000');
   expect(screen.getByText('Rp4,000')).toBeOnTheScreen();
 });
 
 test('a shortfall is shown and blocks Confirm', async () => {
-  await openCashPayment();
+  await renderCashPayment(4);
 
-  chooseQuickAmount('10k');
+  await selectOption('10k');
 
   expect(screen.getByText('Short by')).toBeOnTheScreen();
   expect(screen.getByText('Rp6,000')).toBeOnTheScreen();
@@ -46,7 +34,7 @@ test('a shortfall is shown and blocks Confirm', async () => {
 });
 
 test('the keypad enters an amount', async () => {
-  await openCashPayment();
+  await renderCashPayment(4);
 
   for (const key of ['1', '8', 'Delete last digit', '7', '000']) {
     await pressButton(key);
@@ -56,10 +44,10 @@ test('the keypad enters an amount', async () => {
 });
 
 test('typed money is read in each of its forms', async () => {
-  await openCashPayment();
+  await renderCashPayment(4);
 
   for (const text of ['100.000', '100,000', 'Rp100.000']) {
-    typeAmount(text);
+    await fillField('Received', text);
     expect(screen.getByText('Rp84,000')).toBeOnTheScreen();
   }
 });
@@ -68,9 +56,9 @@ test.each([
   ['12,5', 'Enter whole rupiah without decimals, such as 12,500'],
   ['8991234567891', 'Change can be at most Rp1,000,000. Check the amount received.'],
 ])('the text %s is refused and kept', async (text, message) => {
-  await openCashPayment();
+  await renderCashPayment(4);
 
-  typeAmount(text);
+  await fillField('Received', text);
 
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(screen.getByLabelText('Received')).toHaveDisplayValue(text);

@@ -4,15 +4,15 @@ import {
   addProduct,
   findCartSummary,
   findTile,
-  openTab,
-  pressButton,
+  pressCartSheetButton,
   renderCashier,
   seedCanteen,
-} from '../../../test/helpers/cashierActions';
+} from '../../../test/helpers/screens/cashier';
+import {fillField, openTab, pressButton} from '../../../test/helpers/screens/controls';
 
 async function enterQuantity(productName: string, text: string): Promise<void> {
   fireEvent(await findTile(productName), 'longPress');
-  fireEvent.changeText(await screen.findByLabelText('Quantity'), text);
+  await fillField('Quantity', text);
   await pressButton('Done');
 }
 
@@ -52,7 +52,7 @@ test('Undo restores a cleared cart', async () => {
   await renderCashier(seedCanteen);
   await addProduct('Donat', 2);
   await pressButton(/^Open cart/);
-  await pressButton('Clear');
+  await pressCartSheetButton('Clear');
   await screen.findByText('Cart cleared');
 
   await pressButton('Undo');

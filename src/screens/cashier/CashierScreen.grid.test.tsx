@@ -1,16 +1,16 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {submitAdminPassword} from '../../../test/helpers/adminActions';
+import {createTestProduct} from '../../../test/helpers/factories';
+import {submitAdminPassword} from '../../../test/helpers/screens/adminArea';
 import {
   addProduct,
+  CASHIER_SEARCH_LABEL,
   findCartSummary,
   findTile,
-  openTab,
-  pressButton,
   renderCashier,
   seedCanteen,
   TEA_BARCODE,
-} from '../../../test/helpers/cashierActions';
-import {createTestProduct} from '../../../test/helpers/factories';
+} from '../../../test/helpers/screens/cashier';
+import {fillField, openTab, pressButton} from '../../../test/helpers/screens/controls';
 import * as productImageModule from '../../components/ProductImage';
 import type {Product} from '../../models/entities';
 
@@ -78,12 +78,12 @@ test('a sale updates the stock without reloading the products', async () => {
 });
 
 test('stock that the admin adds appears on the tile', async () => {
-  const {user} = await renderCashier(seedCanteen);
+  await renderCashier(seedCanteen);
   await findTile('Teh Botol');
   await openTab('Dashboard');
   await pressButton(/Teh Botol/);
-  await submitAdminPassword(user);
-  fireEvent.changeText(await screen.findByLabelText('Quantity'), '10');
+  await submitAdminPassword();
+  await fillField('Quantity', '10');
   await pressButton('Add stock');
 
   await openTab('Cashier');
@@ -98,14 +98,14 @@ test.each(['CAFE', '99123'])('the search %s finds Café by name or barcode', asy
   });
   await findTile('Donat');
 
-  fireEvent.changeText(screen.getByRole('searchbox'), text);
+  await fillField(CASHIER_SEARCH_LABEL, text);
 
   expect(getTileOrder()).toEqual(['Café']);
 });
 
 test('a search without results offers every product again', async () => {
   await renderCashier(seedCanteen);
-  fireEvent.changeText(screen.getByRole('searchbox'), '%');
+  await fillField(CASHIER_SEARCH_LABEL, '%');
 
   await pressButton('Show all');
 

@@ -1,9 +1,10 @@
 import {screen} from '@testing-library/react-native';
-import {submitAdminPassword} from '../../../test/helpers/adminActions';
 import {createTestProduct, createTestStudent} from '../../../test/helpers/factories';
-import {renderApp} from '../../../test/helpers/renderApp';
 import {createLowStockSeed, seedSingleSale, seedThreeDays} from '../../../test/helpers/salesSeeds';
-import {pressControl, returnToForeground} from '../../../test/helpers/screenActions';
+import {submitAdminPassword} from '../../../test/helpers/screens/adminArea';
+import {changeAppState} from '../../../test/helpers/screens/changeAppState';
+import {openTab, pressButton} from '../../../test/helpers/screens/controls';
+import {renderApp} from '../../../test/helpers/screens/renderApp';
 
 const NEXT_DAY = '2027-01-11T00:00:00+07:00';
 
@@ -53,15 +54,15 @@ describe("today's figures", () => {
   });
 
   it('are current after a sale', async () => {
-    const {user} = await renderApp({seed: seedSingleSale});
+    await renderApp({seed: seedSingleSale});
     await screen.findByLabelText("Today's sales: Rp4,000");
 
-    await pressControl(user, 'tab', 'Cashier');
-    await pressControl(user, 'button', /^Teh Botol, Rp/);
-    await pressControl(user, 'button', 'Cash');
-    await pressControl(user, 'button', 'Confirm payment');
-    await pressControl(user, 'button', 'New sale');
-    await pressControl(user, 'tab', 'Dashboard');
+    await openTab('Cashier');
+    await pressButton(/^Teh Botol, Rp/);
+    await pressButton('Cash');
+    await pressButton('Confirm payment');
+    await pressButton('New sale');
+    await openTab('Dashboard');
 
     expect(await screen.findByLabelText("Today's sales: Rp8,000")).toBeOnTheScreen();
   });
@@ -80,7 +81,7 @@ describe("today's figures", () => {
     await screen.findByLabelText("Today's sales: Rp4,000");
 
     platform.clock.setTime(NEXT_DAY);
-    await returnToForeground();
+    await changeAppState('active');
 
     expect(screen.getByText('Monday, 11 January 2027')).toBeOnTheScreen();
     expect(await screen.findByLabelText("Today's sales: Rp0")).toBeOnTheScreen();
@@ -89,10 +90,10 @@ describe("today's figures", () => {
 
 describe('low stock', () => {
   it('opens Add Stock for the product after the password', async () => {
-    const {user} = await renderApp({seed: context => createTestProduct(context, {stock: 3})});
+    await renderApp({seed: context => createTestProduct(context, {stock: 3})});
 
-    await pressControl(user, 'button', 'Teh Botol');
-    await submitAdminPassword(user);
+    await pressButton('Teh Botol');
+    await submitAdminPassword();
 
     expect(await screen.findByLabelText('Quantity')).toBeOnTheScreen();
     expect(screen.getByText('Teh Botol')).toBeOnTheScreen();
@@ -106,23 +107,23 @@ describe('low stock', () => {
   });
 
   it('lists the other products on request', async () => {
-    const {user} = await renderApp({seed: createLowStockSeed(6)});
+    await renderApp({seed: createLowStockSeed(6)});
 
-    await pressControl(user, 'button', 'Show all 6 products');
+    await pressButton('Show all 6 products');
 
     expect(await screen.findByText('Product 006')).toBeOnTheScreen();
   });
 });
 
 it('ends an open admin session with the lock button', async () => {
-  const {user} = await renderApp();
-  await pressControl(user, 'button', 'Reports');
-  await submitAdminPassword(user);
+  await renderApp();
+  await pressButton('Reports');
+  await submitAdminPassword();
   await screen.findByRole('radio', {name: 'Daily'});
-  await pressControl(user, 'button', 'Back');
+  await pressButton('Back');
 
-  await pressControl(user, 'button', 'Lock now');
-  await pressControl(user, 'button', 'Reports');
+  await pressButton('Lock now');
+  await pressButton('Reports');
 
   expect(await screen.findByLabelText('Admin password')).toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {DEMO_PASSWORD} from '../../../dev/demoPassword';
-import {chooseBackupFile, fillField, pressButton} from '../../../test/helpers/backup/screenActions';
 import {seedBackup} from '../../../test/helpers/backup/seedBackup';
-import {renderApp} from '../../../test/helpers/renderApp';
+import {chooseBackupFile} from '../../../test/helpers/screens/chooseBackupFile';
+import {fillField, pressButton} from '../../../test/helpers/screens/controls';
+import {renderApp} from '../../../test/helpers/screens/renderApp';
 
 const renderWithVersion = version =>
   renderApp({
@@ -23,19 +24,19 @@ it.each([
 });
 
 it('says so when a retry fails too', async () => {
-  const app = await renderWithVersion(0);
+  await renderWithVersion(0);
 
-  await pressButton(app, 'Try again');
+  await pressButton('Try again');
 
   expect(await screen.findByText('The data still cannot be opened')).toBeOnTheScreen();
 });
 
 it("restores a backup with the backup's password", async () => {
   const app = await renderWithVersion(0);
-  await chooseBackupFile(app, app.seeded);
+  await chooseBackupFile(app.platform, app.seeded);
 
-  await fillField(app, 'Password of the backup', DEMO_PASSWORD);
-  await pressButton(app, 'Restore this backup');
+  await fillField('Password of the backup', DEMO_PASSWORD);
+  await pressButton('Restore this backup');
 
   expect(await screen.findByRole('tab', {name: 'Dashboard'})).toBeSelected();
 });

@@ -1,14 +1,19 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {renderApp} from '../../../test/helpers/renderApp';
 import {seedThreeDays} from '../../../test/helpers/salesSeeds';
-import {pressControl} from '../../../test/helpers/screenActions';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  selectOption,
+} from '../../../test/helpers/screens/controls';
+import {renderApp} from '../../../test/helpers/screens/renderApp';
 
 const RECEIPT_NO_PATTERN = /\d{8}-\d{4}$/;
 const TODAY_RECEIPTS = ['20270110-0003', '20270110-0002', '20270110-0001'];
 
 async function openHistory() {
   const app = await renderApp({seed: seedThreeDays});
-  await pressControl(app.user, 'tab', 'History');
+  await openTab('History');
   await screen.findByText('3 transactions');
   return app;
 }
@@ -20,8 +25,8 @@ async function expectReceipts(expectedReceiptNos) {
   });
 }
 
-async function searchReceipt(user, text) {
-  await user.paste(screen.getByLabelText('Search receipt number'), text);
+async function searchReceipt(text) {
+  await fillField('Search receipt number', text);
 }
 
 it("lists today's sales with their count and total", async () => {
@@ -32,73 +37,73 @@ it("lists today's sales with their count and total", async () => {
 });
 
 it('ends a day after 23:59:59 and before 00:00:00', async () => {
-  const {user} = await openHistory();
+  await openHistory();
 
-  await pressControl(user, 'button', 'Dates: Today');
-  await pressControl(user, 'radio', 'Yesterday');
+  await pressButton('Dates: Today');
+  await selectOption('Yesterday');
 
   await expectReceipts(['20270109-0001']);
 });
 
 it('filters by a picked date range', async () => {
-  const {user, pickDate} = await openHistory();
+  const {pickDate} = await openHistory();
 
-  await pressControl(user, 'button', 'Dates: Today');
-  await pressControl(user, 'button', 'From');
+  await pressButton('Dates: Today');
+  await pressButton('From');
   await pickDate('2026-12-31');
-  await pressControl(user, 'button', 'To');
+  await pressButton('To');
   await pickDate('2027-01-09');
-  await pressControl(user, 'button', 'Done');
+  await pressButton('Done');
 
   await expectReceipts(['20270109-0001', '20261231-0001']);
 });
 
 it('groups the sales by day', async () => {
-  const {user} = await openHistory();
+  await openHistory();
 
-  await pressControl(user, 'button', 'Dates: Today');
-  await pressControl(user, 'radio', 'All dates');
+  await pressButton('Dates: Today');
+  await selectOption('All dates');
 
   expect(await screen.findByText('Saturday, 9 January 2027')).toBeOnTheScreen();
   expect(screen.getByText('Thursday, 31 December 2026')).toBeOnTheScreen();
 });
 
 it('filters by payment method', async () => {
-  const {user} = await openHistory();
+  await openHistory();
 
-  await pressControl(user, 'button', 'Payment method: All methods');
-  await pressControl(user, 'radio', 'Balance');
+  await pressButton('Payment method: All methods');
+  await selectOption('Balance');
 
   await expectReceipts(['20270110-0003', '20270110-0002']);
   expect(await screen.findByRole('status')).toHaveTextContent('2 transactionsRp18,000');
 });
 
 it('offers every sale when the filters match none', async () => {
-  const {user} = await openHistory();
-  await pressControl(user, 'button', 'Dates: Today');
-  await pressControl(user, 'radio', 'Last month');
-  await pressControl(user, 'button', 'Payment method: All methods');
-  await pressControl(user, 'radio', 'Balance');
+  await openHistory();
+  await pressButton('Dates: Today');
+  await selectOption('Last month');
+  await pressButton('Payment method: All methods');
+  await selectOption('Balance');
 
-  await pressControl(user, 'button', 'Show all');
+  await pressButton('Show all');
 
   expect(await screen.findByText('5 transactions')).toBeOnTheScreen();
 });
 
 it('finds a receipt from another day and payment method', async () => {
-  const {user} = await openHistory();
-  await pressControl(user, 'button', 'Payment method: All methods');
-  await pressControl(user, 'radio', 'Balance');
+  await openHistory();
+  await pressButton('Payment method: All methods');
+  await selectOption('Balance');
 
-  await searchReceipt(user, '20261231-0001');
+  await searchReceipt('20261231-0001');
 
   await expectReceipts(['20261231-0001']);
 });
 
 it('explains the form of a receipt number when a search finds nothing', async () => {
-  const {user} = await openHistory();
+  await openHistory();
 
-  await searchReceipt(user, '0003');
+  await searchReceipt('0003');
 
   expect(await screen.findByText(/It begins with the date: 20270110-0001/)).toBeOnTheScreen();
 });

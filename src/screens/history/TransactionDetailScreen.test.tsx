@@ -4,9 +4,9 @@ import {
   createTestProduct,
   createTestSale,
 } from '../../../test/helpers/factories';
-import {renderApp} from '../../../test/helpers/renderApp';
 import {seedThreeDays} from '../../../test/helpers/salesSeeds';
-import {pressControl} from '../../../test/helpers/screenActions';
+import {openTab, pressButton} from '../../../test/helpers/screens/controls';
+import {renderApp} from '../../../test/helpers/screens/renderApp';
 import {updateProduct} from '../../services/productService';
 
 const CASH_RECEIPT_NO = '20270110-0001';
@@ -14,8 +14,8 @@ const BALANCE_RECEIPT_NO = '20270110-0002';
 
 async function openSale(receiptNo, seed = seedThreeDays) {
   const app = await renderApp({seed});
-  await pressControl(app.user, 'tab', 'History');
-  await pressControl(app.user, 'button', new RegExp(receiptNo));
+  await openTab('History');
+  await pressButton(new RegExp(receiptNo));
   await screen.findByRole('button', {name: 'Reprint receipt'});
   return app;
 }
@@ -53,9 +53,9 @@ it('has no control but Back and Reprint, so it leads to no admin screen', async 
 });
 
 it('reprints the balance as it was after that sale', async () => {
-  const {user, platform} = await openSale(BALANCE_RECEIPT_NO);
+  const {platform} = await openSale(BALANCE_RECEIPT_NO);
 
-  await pressControl(user, 'button', 'Reprint receipt');
+  await pressButton('Reprint receipt');
 
   await screen.findByTestId('pdf-view');
   expect(platform.pdf.renderPdf.mock.calls[0][0].html).toContain('Rp38,000');

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {createTestProduct} from '../../../test/helpers/factories';
-import {renderAdminArea} from '../../../test/helpers/renderAdminArea';
+import {renderAdminArea} from '../../../test/helpers/screens/adminArea';
+import {fillField, pressButton, pressButtonTwice} from '../../../test/helpers/screens/controls';
 import type {Seed} from '../../../test/helpers/seed';
 import {listProducts} from '../../services/productService';
 
@@ -9,18 +10,18 @@ const BARCODE_LABEL = 'Barcode (optional)';
 
 async function renderFilledForm(seed?: Seed<unknown>) {
   const app = await renderAdminArea('Products', seed);
-  await app.pressButton('Add product');
-  await app.fillField('Product name', 'Es Teh');
-  await app.fillField('Price', '2.500');
+  await pressButton('Add product');
+  await fillField('Product name', 'Es Teh');
+  await fillField('Price', '2.500');
   return {...app, readProducts: () => app.readData(({db}) => listProducts(db))};
 }
 
 test('a new product is listed with its first stock', async () => {
-  const app = await renderFilledForm();
-  await app.pressButton('Save');
-  await app.fillField('Quantity', '24');
+  await renderFilledForm();
+  await pressButton('Save');
+  await fillField('Quantity', '24');
 
-  await app.pressButton('Add stock');
+  await pressButton('Add stock');
 
   expect(await screen.findByRole('button', {name: 'Es Teh'})).toHaveTextContent(
     /Rp2,500.*24 in stock/,
@@ -28,20 +29,20 @@ test('a new product is listed with its first stock', async () => {
 });
 
 test('skipping the first stock keeps the product', async () => {
-  const app = await renderFilledForm();
-  await app.pressButton('Save');
+  await renderFilledForm();
+  await pressButton('Save');
 
-  await app.pressButton('Later');
+  await pressButton('Later');
 
   expect(await screen.findByRole('button', {name: 'Es Teh'})).toHaveTextContent(/Sold out/);
 });
 
 test('"Save and add another" continues with an empty form', async () => {
-  const app = await renderFilledForm();
-  await app.pressButton('Save and add another');
-  await app.fillField('Quantity', '24');
+  await renderFilledForm();
+  await pressButton('Save and add another');
+  await fillField('Quantity', '24');
 
-  await app.pressButton('Add stock');
+  await pressButton('Add stock');
 
   await screen.findByText('Es Teh now has 24 in stock');
   expect(screen.getByLabelText('Product name')).toHaveDisplayValue('');
@@ -51,7 +52,7 @@ test('"Save and add another" continues with an empty form', async () => {
 test('a double press saves one product', async () => {
   const app = await renderFilledForm();
 
-  await app.pressButtonTwice('Save');
+  await pressButtonTwice('Save');
 
   await screen.findByText('Es Teh saved');
   expect(await app.readProducts()).toHaveLength(1);
@@ -59,10 +60,10 @@ test('a double press saves one product', async () => {
 
 test('a scanned barcode is saved', async () => {
   const app = await renderFilledForm();
-  await app.pressButton('Scan barcode');
+  await pressButton('Scan barcode');
   await app.scanCode(BARCODE);
 
-  await app.pressButton('Save');
+  await pressButton('Save');
 
   await screen.findByText('Es Teh saved');
   expect(await app.readProducts()).toMatchObject([{barcode: BARCODE}]);
@@ -74,9 +75,9 @@ test('a picked photo is requested at 512 pixels and saved', async () => {
   const photoPath = `${files.cacheDirectory}/photo.jpg`;
   await files.writeTextFile(photoPath, 'photo');
   pickers.pickImage.mockResolvedValue(photoPath);
-  await app.pressButton('Add photo');
+  await pressButton('Add photo');
 
-  await app.pressButton('Save');
+  await pressButton('Save');
 
   await screen.findByText('Es Teh saved');
   expect(pickers.pickImage).toHaveBeenCalledWith({maxPixels: 512, format: 'jpg'});
@@ -89,10 +90,10 @@ test.each([
   ['Price', '0', 'The price must be from Rp1 to Rp10,000,000'],
   ['Low-stock threshold (optional)', '100001', 'The threshold must be from 0 to 100,000'],
 ])('%s "%s" is kept and refused beside its field', async (label, text, message) => {
-  const app = await renderFilledForm();
-  await app.fillField(label, text);
+  await renderFilledForm();
+  await fillField(label, text);
 
-  await app.pressButton('Save');
+  await pressButton('Save');
 
   await screen.findByText(message);
   expect(screen.getByHintText(message).props).toMatchObject({'aria-label': label, value: text});
@@ -103,8 +104,8 @@ describe('a duplicate barcode', () => {
 
   async function saveDuplicate() {
     const app = await renderFilledForm(context => createTestProduct(context, {barcode: BARCODE}));
-    await app.fillField(BARCODE_LABEL, BARCODE);
-    await app.pressButton('Save');
+    await fillField(BARCODE_LABEL, BARCODE);
+    await pressButton('Save');
     await screen.findByText(MESSAGE);
     return app;
   }
@@ -116,9 +117,9 @@ describe('a duplicate barcode', () => {
   });
 
   test('is no longer reported once it is edited', async () => {
-    const app = await saveDuplicate();
+    await saveDuplicate();
 
-    await app.fillField(BARCODE_LABEL, '123');
+    await fillField(BARCODE_LABEL, '123');
 
     expect(screen.queryByText(MESSAGE)).not.toBeOnTheScreen();
   });
@@ -128,26 +129,26 @@ test('a failed save shows the cause and keeps the text', async () => {
   const app = await renderFilledForm();
   app.failStatements('INSERT INTO Product');
 
-  await app.pressButton('Save');
+  await pressButton('Save');
 
   expect(await screen.findByText(/Device storage is full/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Product name')).toHaveDisplayValue('Es Teh');
 });
 
 test('"Keep editing" stays on the form with its text', async () => {
-  const app = await renderFilledForm();
-  await app.pressButton('Back');
+  await renderFilledForm();
+  await pressButton('Back');
 
-  await app.pressButton('Keep editing');
+  await pressButton('Keep editing');
 
   expect(screen.getByLabelText('Product name')).toHaveDisplayValue('Es Teh');
 });
 
 test('"Discard" leaves without saving', async () => {
-  const app = await renderFilledForm();
-  await app.pressButton('Back');
+  await renderFilledForm();
+  await pressButton('Back');
 
-  await app.pressButton('Discard');
+  await pressButton('Discard');
 
   expect(await screen.findByText('No products yet')).toBeOnTheScreen();
 });

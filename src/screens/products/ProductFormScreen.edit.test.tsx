@@ -1,20 +1,21 @@
 import {screen} from '@testing-library/react-native';
 import {createTestProduct} from '../../../test/helpers/factories';
-import {renderAdminArea} from '../../../test/helpers/renderAdminArea';
+import {renderAdminArea} from '../../../test/helpers/screens/adminArea';
+import {fillField, pressButton, pressControl} from '../../../test/helpers/screens/controls';
 import {listProducts} from '../../services/productService';
 
 async function renderForm(overrides: Parameters<typeof createTestProduct>[1] = {}) {
   const app = await renderAdminArea('Products', context => createTestProduct(context, overrides));
-  await app.pressButton('Teh Botol');
+  await pressButton('Teh Botol');
   await screen.findByLabelText('Product name');
   return {...app, readProducts: () => app.readData(({db}) => listProducts(db))};
 }
 
 test('the list shows a changed price', async () => {
-  const app = await renderForm();
-  await app.fillField('Price', '5000');
+  await renderForm();
+  await fillField('Price', '5000');
 
-  await app.pressButton('Save');
+  await pressButton('Save');
 
   expect(await screen.findByText('Rp5,000')).toBeOnTheScreen();
 });
@@ -22,49 +23,49 @@ test('the list shows a changed price', async () => {
 test('a threshold of 0 survives a save', async () => {
   const app = await renderForm({lowStockThreshold: 0});
 
-  await app.pressButton('Save');
+  await pressButton('Save');
 
   await screen.findByText('Teh Botol saved');
   expect(await app.readProducts()).toMatchObject([{lowStockThreshold: 0}]);
 });
 
 test('an unchanged form closes without a question', async () => {
-  const app = await renderForm();
+  await renderForm();
 
-  await app.pressButton('Back');
+  await pressButton('Back');
 
   expect(await screen.findByRole('heading', {name: 'Products'})).toBeOnTheScreen();
 });
 
 test('an edit survives a visit to Add Stock', async () => {
-  const app = await renderForm();
-  await app.fillField('Product name', 'Teh Kotak');
-  await app.pressButton('Stock and history');
-  await app.fillField('Quantity', '12');
+  await renderForm();
+  await fillField('Product name', 'Teh Kotak');
+  await pressButton('Stock and history');
+  await fillField('Quantity', '12');
 
-  await app.pressButton('Add stock');
+  await pressButton('Add stock');
 
   expect(await screen.findByRole('button', {name: '12 in stock'})).toBeOnTheScreen();
   expect(screen.getByLabelText('Product name')).toHaveDisplayValue('Teh Kotak');
 });
 
 test('a product without history is deleted, also with unsaved edits', async () => {
-  const app = await renderForm();
-  await app.fillField('Price', '5000');
-  await app.pressButton('Delete product');
+  await renderForm();
+  await fillField('Price', '5000');
+  await pressButton('Delete product');
   await screen.findByText(/will be deleted permanently/);
 
-  await app.pressButton('Delete');
+  await pressButton('Delete');
 
   expect(await screen.findByText('No products yet')).toBeOnTheScreen();
 });
 
 test('a product with history is deactivated instead', async () => {
   const app = await renderForm({stock: 10});
-  await app.pressButton('Deactivate product');
+  await pressButton('Deactivate product');
   await screen.findByText(/has history, so it cannot be deleted/);
 
-  await app.pressButton('Deactivate');
+  await pressButton('Deactivate');
 
   await screen.findByText('Teh Botol deactivated');
   expect(await app.readProducts()).toMatchObject([{active: false, stock: 10}]);
@@ -72,9 +73,9 @@ test('a product with history is deactivated instead', async () => {
 
 test('the switch activates an inactive product', async () => {
   const app = await renderForm({active: false, stock: 10});
-  await app.user.press(screen.getByRole('switch', {checked: false}));
+  await pressControl('switch');
 
-  await app.pressButton('Save');
+  await pressButton('Save');
 
   await screen.findByText('Teh Botol saved');
   expect(await app.readProducts()).toMatchObject([{active: true}]);

@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createTestProduct} from '../../../test/helpers/factories';
-import {renderAdminArea} from '../../../test/helpers/renderAdminArea';
+import {renderAdminArea} from '../../../test/helpers/screens/adminArea';
+import {fillField, pressButton, selectOption} from '../../../test/helpers/screens/controls';
 
 const BARCODE = '8990000000013';
 const SEARCH_LABEL = 'Search name or barcode';
@@ -20,10 +21,10 @@ function getListedNames() {
 }
 
 test('an empty list leads to the product form', async () => {
-  const app = await renderAdminArea('Products');
+  await renderAdminArea('Products');
   await screen.findByText('No products yet');
 
-  await app.pressButton('Add product');
+  await pressButton('Add product');
 
   expect(await screen.findByRole('heading', {name: 'New product'})).toBeOnTheScreen();
 });
@@ -38,34 +39,34 @@ test.each([
   ['Low stock (1)', ['Donat']],
   ['Inactive (1)', ['Cilok']],
 ])('the filter "%s" lists %j', async (filter, expectedNames) => {
-  const app = await renderProducts();
+  await renderProducts();
 
-  await app.selectOption(filter);
+  await selectOption(filter);
 
   expect(getListedNames()).toEqual(expectedNames);
 });
 
 test('a search lists only the matches', async () => {
-  const app = await renderProducts();
+  await renderProducts();
 
-  await app.fillField(SEARCH_LABEL, 'BOTOL');
+  await fillField(SEARCH_LABEL, 'BOTOL');
 
   expect(getListedNames()).toEqual(['Teh Botol']);
 });
 
 test('"Show all" removes both the search and the filter', async () => {
-  const app = await renderProducts();
-  await app.selectOption('Inactive (1)');
-  await app.fillField(SEARCH_LABEL, 'Donat');
+  await renderProducts();
+  await selectOption('Inactive (1)');
+  await fillField(SEARCH_LABEL, 'Donat');
 
-  await app.pressButton('Show all');
+  await pressButton('Show all');
 
   expect(getListedNames()).toEqual(['Cilok', 'Donat', 'Teh Botol']);
 });
 
 test('Enter after a barcode opens its product', async () => {
-  const app = await renderProducts();
-  await app.fillField(SEARCH_LABEL, BARCODE);
+  await renderProducts();
+  await fillField(SEARCH_LABEL, BARCODE);
 
   fireEvent(screen.getByLabelText(SEARCH_LABEL), 'submitEditing');
 
@@ -74,7 +75,7 @@ test('Enter after a barcode opens its product', async () => {
 
 test('a scanned barcode opens its product', async () => {
   const app = await renderProducts();
-  await app.pressButton('Scan barcode');
+  await pressButton('Scan barcode');
 
   await app.scanCode(BARCODE);
 
@@ -83,7 +84,7 @@ test('a scanned barcode opens its product', async () => {
 
 test('an unknown barcode is refused in the scanner', async () => {
   const app = await renderProducts();
-  await app.pressButton('Scan barcode');
+  await pressButton('Scan barcode');
 
   await app.scanCode('123');
 
@@ -93,12 +94,12 @@ test('an unknown barcode is refused in the scanner', async () => {
 
 test('a product that failed to load opens after a retry', async () => {
   const app = await renderProducts();
-  app.failStatements('FROM Product WHERE id', 'disk I/O error');
-  await app.pressButton('Donat');
+  const clearFault = app.failStatements('FROM Product WHERE id', 'disk I/O error');
+  await pressButton('Donat');
   await screen.findByText('This could not be loaded');
-  app.failStatements(null);
+  clearFault();
 
-  await app.pressButton('Try again');
+  await pressButton('Try again');
 
   expect(await screen.findByLabelText('Product name')).toHaveDisplayValue('Donat');
 });

@@ -1,45 +1,53 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {createTestPlatform} from '../../../test/helpers/createTestPlatform';
-import {renderCashPayment, renderFilledCart} from '../../../test/helpers/documents/receiptActions';
 import {createTestProduct, createTestSale} from '../../../test/helpers/factories';
-import {renderApp} from '../../../test/helpers/renderApp';
-import {listCachedPdfs} from '../../../test/pdf/createPdfTestContext';
+import {listCachedFiles} from '../../../test/helpers/listCachedFiles';
+import {
+  addProduct,
+  CASHIER_SEARCH_LABEL,
+  renderCashier,
+  renderCashPayment,
+  seedCanteen,
+} from '../../../test/helpers/screens/cashier';
+import {openTab, pressButton, selectOption} from '../../../test/helpers/screens/controls';
+import {createTestPlatform} from '../../../test/helpers/screens/createTestPlatform';
+import {pausePdfRenderer} from '../../../test/helpers/screens/pausePdfRenderer';
+import {renderApp} from '../../../test/helpers/screens/renderApp';
 
 async function renderReceipt(platform = createTestPlatform()) {
-  const app = await renderCashPayment({platform});
-  await app.pressButton('Confirm payment');
+  const app = await renderCashPayment(1, platform);
+  await selectOption('20k');
+  await pressButton('Confirm payment');
   await screen.findByText('Payment received');
   return app;
 }
 
-async function startNewSale(app: Awaited<ReturnType<typeof renderReceipt>>) {
-  await app.pressButton('New sale');
-  await screen.findByRole('searchbox', {name: 'Search product or barcode'});
+async function startNewSale() {
+  await pressButton('New sale');
+  await screen.findByRole('searchbox', {name: CASHIER_SEARCH_LABEL});
 }
 
 it('shows the change without waiting for the PDF', async () => {
   const platform = createTestPlatform();
-  let failRender = () => {};
-  platform.pdf.renderPdf.mockReturnValue(new Promise((_, reject) => (failRender = reject)));
+  const resumeRenderer = pausePdfRenderer(platform);
 
   await renderReceipt(platform);
   await waitFor(() => expect(platform.pdf.renderPdf).toHaveBeenCalled());
 
   expect(screen.getByTestId('payment-outcome')).toHaveTextContent('ChangeRp16,000');
-  // The render queue is shared with the following tests.
-  await screen.unmountAsync();
-  failRender();
+  await resumeRenderer();
+  await screen.findByTestId('pdf-view');
 });
 
 it('shows the remaining balance after a card payment', async () => {
-  const app = await renderFilledCart();
-  await app.pressButton('Student Balance');
-  await app.scanCode(app.seeded);
+  const app = await renderCashier(seedCanteen);
+  await addProduct('Teh Botol');
+  await pressButton('Student Balance');
+  await app.scanCode(app.seeded.card);
 
-  await app.pressButton('Charge Rp4,000');
+  await pressButton('Charge Rp4,000');
 
   expect(await screen.findByTestId('payment-outcome')).toHaveTextContent(
-    'Remaining balance · Ahmad FauziRp6,000',
+    'Remaining balance · Ahmad FauziRp16,000',
   );
 });
 
@@ -47,7 +55,7 @@ it('shares the previewed file as a PDF', async () => {
   const app = await renderReceipt();
   const {path} = (await screen.findByTestId('pdf-view')).props;
 
-  await app.pressButton('Print / Share');
+  await pressButton('Print / Share');
 
   expect(app.platform.sharing.shareFiles).toHaveBeenCalledWith([path], 'application/pdf');
 });
@@ -56,7 +64,7 @@ it('says when the share sheet cannot be opened', async () => {
   const app = await renderReceipt();
   app.platform.sharing.shareFiles.mockRejectedValue(new Error('No activity found'));
 
-  await app.pressButton('Print / Share');
+  await pressButton('Print / Share');
 
   expect(await screen.findByText(/The share menu could not be opened/)).toBeOnTheScreen();
 });
@@ -65,18 +73,18 @@ it('deletes a receipt that was only previewed', async () => {
   const app = await renderReceipt();
   await screen.findByTestId('pdf-view');
 
-  await startNewSale(app);
+  await startNewSale();
 
-  await waitFor(() => expect(listCachedPdfs(app.platform.files)).toEqual([]));
+  await waitFor(() => expect(listCachedFiles(app.platform.files, '.pdf')).toEqual([]));
 });
 
 it('keeps a shared receipt for the app that received it', async () => {
   const app = await renderReceipt();
   const deletePath = jest.spyOn(app.platform.files, 'deletePath');
   await screen.findByTestId('pdf-view');
-  await app.pressButton('Print / Share');
+  await pressButton('Print / Share');
 
-  await startNewSale(app);
+  await startNewSale();
 
   expect(deletePath).not.toHaveBeenCalled();
 });
@@ -96,9 +104,9 @@ describe('when the PDF cannot be written', () => {
   });
 
   it('shows the preview after a retry', async () => {
-    const app = await renderReceipt(createFullPlatform());
+    await renderReceipt(createFullPlatform());
 
-    await app.pressButton('Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
   });
@@ -114,14 +122,14 @@ it('keeps the viewer mounted through a rotation', async () => {
 });
 
 it('reprints from the history without announcing a payment', async () => {
-  const {user} = await renderApp({
+  await renderApp({
     seed: async context =>
       createTestSale(context, {items: [{product: await createTestProduct(context, {stock: 1})}]}),
   });
-  await user.press(await screen.findByRole('tab', {name: 'History'}));
-  await user.press(await screen.findByRole('button', {name: /20270110-0001/}));
+  await openTab('History');
+  await pressButton(/20270110-0001/);
 
-  await user.press(await screen.findByRole('button', {name: 'Reprint receipt'}));
+  await pressButton('Reprint receipt');
 
   expect((await screen.findByTestId('pdf-view')).props.path).toMatch(/receipt-20270110-0001\.pdf$/);
   expect(screen.queryByText('Payment received')).toBeNull();

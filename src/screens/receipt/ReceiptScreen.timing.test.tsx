@@ -1,11 +1,12 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {View} from 'react-native';
-import {createTestPlatform} from '../../../test/helpers/createTestPlatform';
-import {renderCashPayment} from '../../../test/helpers/documents/receiptActions';
+import {renderCashPayment} from '../../../test/helpers/screens/cashier';
+import {pressButton} from '../../../test/helpers/screens/controls';
+import {createTestPlatform} from '../../../test/helpers/screens/createTestPlatform';
 import type {PdfViewProps} from '../../platform/types';
 
 /** Under fake timers each poll advances the clock by its interval, so keep that minimal. */
-const SLOW_CLOCK = {interval: 1};
+const POLL_OPTIONS = {interval: 1};
 
 afterEach(() => jest.useRealTimers());
 
@@ -13,30 +14,26 @@ function advanceTime(milliseconds: number) {
   return act(async () => jest.advanceTimersByTime(milliseconds));
 }
 
-function pressButton(name: string) {
-  return fireEvent.press(screen.getByRole('button', {name}));
-}
-
-/** Its viewer reports nothing by itself. Time stands still from the payment on. */
+/** Its viewer reports nothing by itself. Timers are fake from the payment on. */
 async function renderReceipt() {
   const PdfView = (props: PdfViewProps) => <View testID="pdf-view" {...props} />;
-  const app = await renderCashPayment({platform: {...createTestPlatform(), PdfView}});
+  const app = await renderCashPayment(1, {...createTestPlatform(), PdfView});
   jest.useFakeTimers({doNotFake: ['setImmediate', 'nextTick']});
-  pressButton('Confirm payment');
-  await screen.findByText('Payment received', {}, SLOW_CLOCK);
+  await pressButton('Confirm payment');
+  await screen.findByText('Payment received', {}, POLL_OPTIONS);
   return app;
 }
 
 async function renderViewer() {
   await renderReceipt();
   await advanceTime(600);
-  return screen.findByTestId('pdf-view', {}, SLOW_CLOCK);
+  return screen.findByTestId('pdf-view', {}, POLL_OPTIONS);
 }
 
 it('renders no PDF when the next sale starts at once', async () => {
   const {platform} = await renderReceipt();
 
-  pressButton('New sale');
+  await pressButton('New sale');
   expect(screen.queryByText('Payment received')).toBeNull();
   await advanceTime(5000);
 
@@ -46,8 +43,8 @@ it('renders no PDF when the next sale starts at once', async () => {
 it('renders once when the receipt is shared before its preview', async () => {
   const {platform} = await renderReceipt();
 
-  pressButton('Print / Share');
-  await waitFor(() => expect(platform.sharing.shareFiles).toHaveBeenCalled(), SLOW_CLOCK);
+  await pressButton('Print / Share');
+  await waitFor(() => expect(platform.sharing.shareFiles).toHaveBeenCalled(), POLL_OPTIONS);
   await advanceTime(5000);
 
   expect(platform.pdf.renderPdf).toHaveBeenCalledTimes(1);
@@ -56,7 +53,7 @@ it('renders once when the receipt is shared before its preview', async () => {
 it('stays while the viewer is loading', async () => {
   const viewer = await renderViewer();
 
-  pressButton('New sale');
+  await pressButton('New sale');
   await advanceTime(1000);
 
   expect(viewer).toBeOnTheScreen();
@@ -64,7 +61,7 @@ it('stays while the viewer is loading', async () => {
 
 it.each(['load', 'error'])('leaves shortly after the viewer reports "%s"', async eventName => {
   const viewer = await renderViewer();
-  pressButton('New sale');
+  await pressButton('New sale');
 
   fireEvent(viewer, eventName);
   expect(viewer).toBeOnTheScreen();
@@ -76,7 +73,7 @@ it.each(['load', 'error'])('leaves shortly after the viewer reports "%s"', async
 it('leaves after a timeout when the viewer never reports', async () => {
   await renderViewer();
 
-  pressButton('New sale');
+  await pressButton('New sale');
   await advanceTime(2000);
 
   expect(screen.queryByText('Payment received')).toBeNull();
@@ -86,7 +83,7 @@ it('mounts a new viewer when a failed one is retried', async () => {
   fireEvent(await renderViewer(), 'error', new Error('Load failed'));
   await advanceTime(250);
 
-  pressButton('Try again');
+  await pressButton('Try again');
 
   expect(screen.getByTestId('pdf-view')).toBeOnTheScreen();
 });

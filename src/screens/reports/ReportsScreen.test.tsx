@@ -1,13 +1,11 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {submitAdminPassword} from '../../../test/helpers/adminActions';
-import {renderApp} from '../../../test/helpers/renderApp';
 import {seedThreeDays} from '../../../test/helpers/salesSeeds';
-import {pressControl} from '../../../test/helpers/screenActions';
+import {renderAdminArea} from '../../../test/helpers/screens/adminArea';
+import {pressButton, selectOption} from '../../../test/helpers/screens/controls';
+import {pausePdfRenderer} from '../../../test/helpers/screens/pausePdfRenderer';
 
 async function openReports() {
-  const app = await renderApp({seed: seedThreeDays});
-  await pressControl(app.user, 'button', 'Reports');
-  await submitAdminPassword(app.user);
+  const app = await renderAdminArea('Reports', seedThreeDays);
   await screen.findByText('3 transactions');
   return app;
 }
@@ -43,26 +41,26 @@ describe('the daily report', () => {
   });
 
   it('steps to the previous day', async () => {
-    const {user} = await openReports();
+    await openReports();
 
-    await pressControl(user, 'button', 'Previous day');
+    await pressButton('Previous day');
 
     expect(await screen.findByText('23:00 · Rp4,000')).toBeOnTheScreen();
   });
 
   it('says so when a picked day has no sales', async () => {
-    const {user, pickDate} = await openReports();
+    const {pickDate} = await openReports();
 
-    await pressControl(user, 'button', /^Choose a date/);
+    await pressButton(/^Choose a date/);
     await pickDate('2027-01-05');
 
     expect(await screen.findByText('No sales on this day')).toBeOnTheScreen();
   });
 
   it('offers no day in the future', async () => {
-    const {user} = await openReports();
+    await openReports();
 
-    await pressControl(user, 'button', /^Choose a date/);
+    await pressButton(/^Choose a date/);
 
     expect(screen.getByTestId('date-picker')).toHaveProp('maximumDay', '2027-01-10');
     expect(screen.getByRole('button', {name: 'Next day'})).toBeDisabled();
@@ -72,7 +70,7 @@ describe('the daily report', () => {
 describe('the monthly report', () => {
   async function openMonthlyReport() {
     const app = await openReports();
-    await pressControl(app.user, 'radio', 'Monthly');
+    await selectOption('Monthly');
     await screen.findByText('4 transactions');
     return app;
   }
@@ -84,26 +82,26 @@ describe('the monthly report', () => {
   });
 
   it('steps back across the year end', async () => {
-    const {user} = await openMonthlyReport();
+    await openMonthlyReport();
 
-    await pressControl(user, 'button', 'Previous month');
+    await pressButton('Previous month');
 
     expect(await screen.findByText('Thu, 31 Dec · Rp20,000')).toBeOnTheScreen();
   });
 
   it('opens the daily report of a day', async () => {
-    const {user} = await openMonthlyReport();
+    await openMonthlyReport();
 
-    await pressControl(user, 'button', 'Sat, 9 Jan');
+    await pressButton('Sat, 9 Jan');
 
     expect(await screen.findByText('23:00 · Rp4,000')).toBeOnTheScreen();
   });
 
   it('is where Back leads from that day', async () => {
-    const {user} = await openMonthlyReport();
-    await pressControl(user, 'button', 'Sat, 9 Jan');
+    await openMonthlyReport();
+    await pressButton('Sat, 9 Jan');
 
-    await pressControl(user, 'button', 'Back');
+    await pressButton('Back');
 
     expect(await screen.findByRole('radio', {name: 'Monthly'})).toBeChecked();
   });
@@ -111,27 +109,24 @@ describe('the monthly report', () => {
 
 describe('sharing', () => {
   it('shows progress and blocks a second share while the PDF renders', async () => {
-    const {user, platform} = await openReports();
-    const renderPdf = platform.pdf.renderPdf.getMockImplementation();
-    let finishRender;
-    const renderGate = new Promise(resolve => (finishRender = resolve));
-    platform.pdf.renderPdf.mockImplementation(request => renderGate.then(() => renderPdf(request)));
+    const {platform} = await openReports();
+    const resumeRenderer = pausePdfRenderer(platform);
 
-    await pressControl(user, 'button', 'Share PDF');
+    await pressButton('Share PDF');
 
     expect(await screen.findByText('Preparing the PDF')).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Share PDF'})).toBeDisabled();
-    finishRender();
+    await resumeRenderer();
     await waitFor(() => expect(screen.queryByText('Preparing the PDF')).toBeNull());
   });
 
   it('shares the PDF on a retry after a failure', async () => {
-    const {user, platform} = await openReports();
+    const {platform} = await openReports();
     platform.pdf.renderPdf.mockRejectedValueOnce(new Error('Render failed'));
-    await pressControl(user, 'button', 'Share PDF');
+    await pressButton('Share PDF');
     await screen.findByText('The PDF could not be shared');
 
-    await pressControl(user, 'button', 'Try again');
+    await pressButton('Try again');
 
     await waitFor(() =>
       expect(platform.sharing.shareFiles).toHaveBeenCalledWith(

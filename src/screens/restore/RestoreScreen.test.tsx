@@ -1,19 +1,16 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {readdirSync} from 'node:fs';
 import {DEMO_PASSWORD, OTHER_PASSWORD} from '../../../dev/demoPassword';
-import {
-  chooseBackupFile,
-  fillField,
-  openBackupScreen,
-  pressButton,
-} from '../../../test/helpers/backup/screenActions';
 import {seedBackup, seedOtherSchoolBackup} from '../../../test/helpers/backup/seedBackup';
 import {
   createTestProduct,
   createTestSale,
   createTestStudent,
 } from '../../../test/helpers/factories';
-import {renderApp} from '../../../test/helpers/renderApp';
+import {renderAdminArea, unlockAdminArea} from '../../../test/helpers/screens/adminArea';
+import {chooseBackupFile} from '../../../test/helpers/screens/chooseBackupFile';
+import {fillField, pressButton} from '../../../test/helpers/screens/controls';
+import {renderApp} from '../../../test/helpers/screens/renderApp';
 import {getDataSummary} from '../../services/backup/dataSummary';
 import {regenerateCardKey, replaceLostCard} from '../../services/cardService';
 import {getRootDirectory} from '../../services/storage/storageLayout';
@@ -21,36 +18,33 @@ import {getRootDirectory} from '../../services/storage/storageLayout';
 const FIXTURE_PATH = 'test/fixtures/backups/schema-1.zip';
 const REPLACE_LABEL = 'Replace data with this backup';
 
-async function recordSale(context) {
+async function seedSale(context) {
   await createTestSale(context, {items: [{product: await createTestProduct(context, {stock: 1})}]});
 }
 
 /** Backs up a school with one student, applies `change`, and chooses that backup. */
-async function openConfirmation(change = recordSale) {
-  const app = await renderApp({
-    async seed(context) {
-      await createTestStudent(context);
-      const path = await seedBackup(context);
-      await change(context);
-      return path;
-    },
+async function openConfirmation(change = seedSale) {
+  const app = await renderAdminArea('Backup', async context => {
+    await createTestStudent(context);
+    const path = await seedBackup(context);
+    await change(context);
+    return path;
   });
-  await openBackupScreen(app);
-  await chooseBackupFile(app, app.seeded);
+  await chooseBackupFile(app.platform, app.seeded);
   await screen.findByRole('button', {name: REPLACE_LABEL});
   return app;
 }
 
-async function confirmRestore(app, password = DEMO_PASSWORD, label = REPLACE_LABEL) {
-  await fillField(app, 'Admin password', password);
-  await pressButton(app, label);
+async function confirmRestore(password = DEMO_PASSWORD, label = REPLACE_LABEL) {
+  await fillField('Admin password', password);
+  await pressButton(label);
 }
 
 async function restoreAndReopenBackup() {
   const app = await openConfirmation();
-  await confirmRestore(app);
+  await confirmRestore();
   await screen.findByText('Backup restored');
-  await openBackupScreen(app);
+  await unlockAdminArea('Backup');
   return app;
 }
 
@@ -80,7 +74,7 @@ describe('confirmation', () => {
   ])('refuses the password "%s" in an unlocked session', async (password, message) => {
     const app = await openConfirmation();
 
-    await confirmRestore(app, password);
+    await confirmRestore(password);
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
     expect(await readSummary(app)).toMatchObject({saleCount: 1});
@@ -90,7 +84,7 @@ describe('confirmation', () => {
     const app = await openConfirmation();
     jest.spyOn(app.platform.files, 'movePath').mockRejectedValue(new Error('Injected'));
 
-    await confirmRestore(app);
+    await confirmRestore();
 
     expect(await screen.findByText('Nothing was restored')).toBeOnTheScreen();
     expect(await readSummary(app)).toMatchObject({saleCount: 1});
@@ -99,7 +93,7 @@ describe('confirmation', () => {
   it('deletes the staged backup when the admin leaves', async () => {
     const app = await openConfirmation();
 
-    await pressButton(app, 'Back');
+    await pressButton('Back');
 
     const rootDirectory = getRootDirectory(app.platform.files);
     await waitFor(() => expect(readdirSync(rootDirectory).join()).not.toContain('staging'));
@@ -110,8 +104,8 @@ describe('after a restore', () => {
   it('undoes it through the same confirmation', async () => {
     const app = await restoreAndReopenBackup();
 
-    await pressButton(app, /Undo restore/);
-    await confirmRestore(app, DEMO_PASSWORD, 'Go back to the previous data');
+    await pressButton(/Undo restore/);
+    await confirmRestore(DEMO_PASSWORD, 'Go back to the previous data');
 
     expect(await screen.findByText('Previous data restored')).toBeOnTheScreen();
     expect(await readSummary(app)).toMatchObject({saleCount: 1});
@@ -120,19 +114,18 @@ describe('after a restore', () => {
   it('names the sale that a second restore would delete', async () => {
     const app = await restoreAndReopenBackup();
 
-    await chooseBackupFile(app, app.seeded);
+    await chooseBackupFile(app.platform, app.seeded);
 
     expect(await screen.findByText(/has 1 sale that no backup holds/)).toBeOnTheScreen();
   });
 });
 
 it("asks for the password of another school's backup too", async () => {
-  const app = await renderApp({seed: seedOtherSchoolBackup});
-  await openBackupScreen(app);
-  await chooseBackupFile(app, app.seeded);
+  const app = await renderAdminArea('Backup', seedOtherSchoolBackup);
+  await chooseBackupFile(app.platform, app.seeded);
 
-  await fillField(app, 'Password of the backup', DEMO_PASSWORD);
-  await confirmRestore(app);
+  await fillField('Password of the backup', DEMO_PASSWORD);
+  await confirmRestore();
 
   expect(screen.getByText('This data belongs to another school')).toBeOnTheScreen();
   expect(await screen.findByText('This is not the admin password of that data')).toBeOnTheScreen();
@@ -141,16 +134,18 @@ it("asks for the password of another school's backup too", async () => {
 describe('from the wizard', () => {
   it("restores with the backup's password alone", async () => {
     const app = await renderApp({scenario: 'empty'});
-    await chooseBackupFile(app, FIXTURE_PATH);
+    await chooseBackupFile(app.platform, FIXTURE_PATH);
 
-    await fillField(app, 'Password of the backup', DEMO_PASSWORD);
-    await pressButton(app, 'Restore this backup');
+    await fillField('Password of the backup', DEMO_PASSWORD);
+    await pressButton('Restore this backup');
 
     expect(await screen.findByRole('tab', {name: 'Dashboard'})).toBeSelected();
   });
 
   it('refuses another file and names the cause', async () => {
-    await chooseBackupFile(await renderApp({scenario: 'empty'}), 'package.json');
+    const app = await renderApp({scenario: 'empty'});
+
+    await chooseBackupFile(app.platform, 'package.json');
 
     expect(await screen.findByText('Backup file is damaged or not valid')).toBeOnTheScreen();
     expect(screen.getByText(/It is not a backup/)).toBeOnTheScreen();
@@ -160,7 +155,7 @@ describe('from the wizard', () => {
     const app = await renderApp({scenario: 'empty'});
     jest.spyOn(app.platform.files, 'getFreeByteCount').mockResolvedValue(32_000_001);
 
-    await chooseBackupFile(app, FIXTURE_PATH);
+    await chooseBackupFile(app.platform, FIXTURE_PATH);
 
     expect(await screen.findByText('Not enough free space')).toBeOnTheScreen();
   });

@@ -1,28 +1,16 @@
-import {act, screen} from '@testing-library/react-native';
-import {AppState, type AppStateStatus} from 'react-native';
+import {screen} from '@testing-library/react-native';
 import {
   findCartSummary,
-  pressButton,
   renderCashier,
   seedCanteen,
   TEA_BARCODE,
-} from '../../../test/helpers/cashierActions';
-import {createTestPlatform} from '../../../test/helpers/createTestPlatform';
+} from '../../../test/helpers/screens/cashier';
+import {changeAppState} from '../../../test/helpers/screens/changeAppState';
+import {pressButton} from '../../../test/helpers/screens/controls';
+import {createTestPlatform} from '../../../test/helpers/screens/createTestPlatform';
 
-const addAppStateListener = jest.mocked(AppState.addEventListener);
-
-beforeEach(() => addAppStateListener.mockClear());
-
-async function changeAppState(state: AppStateStatus): Promise<void> {
-  const listeners = addAppStateListener.mock.calls.map(([, listener]) => listener);
-  await act(async () => listeners.forEach(listener => listener(state)));
-}
-
-async function openScanner({isPermitted = true} = {}) {
-  const platform = createTestPlatform();
-  platform.camera.checkPermission.mockResolvedValue(isPermitted);
-  platform.camera.requestPermission.mockResolvedValue(isPermitted);
-  const app = await renderCashier(seedCanteen, platform);
+async function openScanner({isCameraPermitted = true} = {}) {
+  const app = await renderCashier(seedCanteen, createTestPlatform({isCameraPermitted}));
   await pressButton('Scan barcode');
   return app;
 }
@@ -97,7 +85,7 @@ test('the camera can be switched to the front', async () => {
 });
 
 test('a permission granted in the settings starts the camera on return', async () => {
-  const {platform} = await openScanner({isPermitted: false});
+  const {platform} = await openScanner({isCameraPermitted: false});
   await pressButton('Open settings');
   expect(platform.camera.openSettings).toHaveBeenCalledTimes(1);
 

@@ -1,6 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {createTestProduct, createTestSale} from '../../../test/helpers/factories';
-import {renderAdminArea} from '../../../test/helpers/renderAdminArea';
+import {renderAdminArea} from '../../../test/helpers/screens/adminArea';
+import {
+  fillField,
+  pressButton,
+  pressButtonTwice,
+  selectOption,
+} from '../../../test/helpers/screens/controls';
 import {listStockMovements} from '../../services/stockService';
 
 /** The product has 10 in stock, after a delivery of 12 and a sale of 2. */
@@ -10,7 +16,7 @@ async function renderAddStock() {
     await createTestSale(context, {items: [{product, qty: 2}]});
     return product;
   });
-  await app.pressButton('Teh Botol');
+  await pressButton('Teh Botol');
   await screen.findByLabelText('Quantity');
 
   async function readNewMovements() {
@@ -24,21 +30,21 @@ test.each([
   ['Stock in', 'Stock after 16'],
   ['Stock out', 'Stock after 4'],
 ])('%s of 6 shows "%s" before confirming', async (direction, expectedLabel) => {
-  const app = await renderAddStock();
-  await app.selectOption(direction);
+  await renderAddStock();
+  await selectOption(direction);
 
-  await app.fillField('Quantity', '6');
+  await fillField('Quantity', '6');
 
   expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
 });
 
 test('stock out is recorded with its note', async () => {
   const app = await renderAddStock();
-  await app.selectOption('Stock out');
-  await app.fillField('Quantity', '6');
-  await app.fillField('Note (optional)', 'Expired');
+  await selectOption('Stock out');
+  await fillField('Quantity', '6');
+  await fillField('Note (optional)', 'Expired');
 
-  await app.pressButton('Remove stock');
+  await pressButton('Remove stock');
 
   await screen.findByText('Teh Botol now has 4 in stock');
   expect(await app.readNewMovements()).toMatchObject([{direction: 'out', qty: 6, note: 'Expired'}]);
@@ -46,10 +52,10 @@ test('stock out is recorded with its note', async () => {
 
 test('stock out above the stock is refused', async () => {
   const app = await renderAddStock();
-  await app.selectOption('Stock out');
-  await app.fillField('Quantity', '11');
+  await selectOption('Stock out');
+  await fillField('Quantity', '11');
 
-  await app.pressButton('Remove stock');
+  await pressButton('Remove stock');
 
   await screen.findByRole('button', {name: 'Remove stock', busy: false});
   expect(screen.getByText('Only 10 in stock')).toBeOnTheScreen();
@@ -57,19 +63,19 @@ test('stock out above the stock is refused', async () => {
 });
 
 test('a barcode typed as the quantity is refused with the limit', async () => {
-  const app = await renderAddStock();
-  await app.fillField('Quantity', '8991234567891');
+  await renderAddStock();
+  await fillField('Quantity', '8991234567891');
 
-  await app.pressButton('Add stock');
+  await pressButton('Add stock');
 
   expect(await screen.findByText('The quantity must be from 1 to 100,000')).toBeOnTheScreen();
 });
 
 test('a double press records one movement', async () => {
   const app = await renderAddStock();
-  await app.fillField('Quantity', '5');
+  await fillField('Quantity', '5');
 
-  await app.pressButtonTwice('Add stock');
+  await pressButtonTwice('Add stock');
 
   await screen.findByText('Teh Botol now has 15 in stock');
   expect(await app.readNewMovements()).toHaveLength(1);
@@ -77,28 +83,28 @@ test('a double press records one movement', async () => {
 
 test('a failed save shows the cause and keeps the quantity', async () => {
   const app = await renderAddStock();
-  await app.fillField('Quantity', '5');
+  await fillField('Quantity', '5');
   app.failStatements('INSERT INTO StockMovement');
 
-  await app.pressButton('Add stock');
+  await pressButton('Add stock');
 
   expect(await screen.findByText(/Device storage is full/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('5');
 });
 
 test('leaving with a typed quantity asks first', async () => {
-  const app = await renderAddStock();
-  await app.fillField('Quantity', '5');
+  await renderAddStock();
+  await fillField('Quantity', '5');
 
-  await app.pressButton('Back');
+  await pressButton('Back');
 
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });
 
 test('a sale in the history opens its transaction', async () => {
-  const app = await renderAddStock();
+  await renderAddStock();
 
-  await app.pressButton(/20270110-0001/);
+  await pressButton(/20270110-0001/);
 
   expect(await screen.findByText('2 × Rp4,000')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {createTestProduct} from '../../../test/helpers/factories';
-import {renderAdminArea} from '../../../test/helpers/renderAdminArea';
+import {renderAdminArea} from '../../../test/helpers/screens/adminArea';
+import {fillField, pressButton} from '../../../test/helpers/screens/controls';
 
 const BARCODE = '8990000000013';
 const SEARCH_LABEL = 'Search name or barcode';
@@ -10,12 +11,12 @@ function renderPicker() {
 }
 
 test('finishing returns to the picker with the new stock and an empty search', async () => {
-  const app = await renderPicker();
-  await app.fillField(SEARCH_LABEL, 'teh');
-  await app.pressButton('Teh Botol');
-  await app.fillField('Quantity', '24');
+  await renderPicker();
+  await fillField(SEARCH_LABEL, 'teh');
+  await pressButton('Teh Botol');
+  await fillField('Quantity', '24');
 
-  await app.pressButton('Add stock');
+  await pressButton('Add stock');
 
   expect(await screen.findByRole('button', {name: '24 in stock'})).toBeOnTheScreen();
   expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('');
@@ -23,12 +24,12 @@ test('finishing returns to the picker with the new stock and an empty search', a
 
 test('finishing a scanned product returns to the scanner', async () => {
   const app = await renderPicker();
-  await app.pressButton('Scan barcode');
+  await pressButton('Scan barcode');
   await app.scanCode(BARCODE);
-  await app.fillField('Quantity', '24');
+  await fillField('Quantity', '24');
   expect(screen.queryByTestId('scanner-view', {includeHiddenElements: true})).toBeNull();
 
-  await app.pressButton('Add stock');
+  await pressButton('Add stock');
 
   expect(await screen.findByTestId('scanner-view')).toBeOnTheScreen();
 });

@@ -4,13 +4,14 @@ import {
   createTestSale,
   createTestStudent,
 } from '../../../test/helpers/factories';
-import {renderAdminArea} from '../../../test/helpers/renderAdminArea';
+import {renderAdminArea} from '../../../test/helpers/screens/adminArea';
+import {pressButton, pressButtonTwice} from '../../../test/helpers/screens/controls';
 import {getStudent} from '../../services/studentService';
 
 async function renderDetail(overrides: Parameters<typeof createTestStudent>[1] = {}) {
   const app = await renderAdminArea('Students', context => createTestStudent(context, overrides));
-  await app.pressButton('Ahmad Fauzi');
-  await app.pressButton('More actions');
+  await pressButton('Ahmad Fauzi');
+  await pressButton('More actions');
   return {...app, readStudent: () => app.readData(({db}) => getStudent(db, app.seeded.id))};
 }
 
@@ -21,7 +22,7 @@ describe('the ledger', () => {
       const product = await createTestProduct(context, {stock: 10});
       await createTestSale(context, {items: [{product, qty: 3}], student});
     });
-    await app.pressButton('Ahmad Fauzi');
+    await pressButton('Ahmad Fauzi');
     return app;
   }
 
@@ -34,9 +35,9 @@ describe('the ledger', () => {
   });
 
   test('opens the transaction of a purchase', async () => {
-    const app = await renderLedger();
+    await renderLedger();
 
-    await app.pressButton('Purchase');
+    await pressButton('Purchase');
 
     expect(await screen.findByText('3 × Rp4,000')).toBeOnTheScreen();
   });
@@ -45,7 +46,7 @@ describe('the ledger', () => {
 test('"Print card" preselects the student and keeps the serial', async () => {
   const app = await renderDetail();
 
-  await app.pressButton('Print card');
+  await pressButton('Print card');
 
   expect(await screen.findByLabelText('Card preview for Ahmad Fauzi')).toBeOnTheScreen();
   expect((await app.readStudent()).cardSerial).toBe(app.seeded.cardSerial);
@@ -54,18 +55,18 @@ test('"Print card" preselects the student and keeps the serial', async () => {
 describe('"Replace lost card"', () => {
   test('changes nothing when cancelled', async () => {
     const app = await renderDetail();
-    await app.pressButton('Replace lost card');
+    await pressButton('Replace lost card');
 
-    await app.pressButton('Cancel');
+    await pressButton('Cancel');
 
     expect((await app.readStudent()).cardSerial).toBe(app.seeded.cardSerial);
   });
 
   test('increments the serial once and offers to print', async () => {
     const app = await renderDetail();
-    await app.pressButton('Replace lost card');
+    await pressButton('Replace lost card');
 
-    await app.pressButtonTwice('Replace card');
+    await pressButtonTwice('Replace card');
 
     expect(await screen.findByText('Print the new card')).toBeOnTheScreen();
     expect((await app.readStudent()).cardSerial).toBe(app.seeded.cardSerial + 1);
@@ -73,20 +74,20 @@ describe('"Replace lost card"', () => {
 });
 
 test('a student without history is deleted', async () => {
-  const app = await renderDetail();
-  await app.pressButton('Delete student');
+  await renderDetail();
+  await pressButton('Delete student');
 
-  await app.pressButton('Delete');
+  await pressButton('Delete');
 
   expect(await screen.findByText('No students yet')).toBeOnTheScreen();
 });
 
 test('deactivating shows the balance left, and keeps it', async () => {
   const app = await renderDetail({balance: 6_000});
-  await app.pressButton('Deactivate student');
+  await pressButton('Deactivate student');
   await screen.findByText('Rp6,000 is left in the balance');
 
-  await app.pressButton('Deactivate');
+  await pressButton('Deactivate');
 
   expect(await screen.findByText('This student is inactive')).toBeOnTheScreen();
   expect(await app.readStudent()).toMatchObject({active: false, balance: 6_000});
@@ -100,7 +101,7 @@ test('an inactive student cannot be topped up', async () => {
 
 test('a tablet shows every action without expanding', async () => {
   const app = await renderDetail();
-  await app.pressButton('Fewer actions');
+  await pressButton('Fewer actions');
 
   await app.resizeWindow({width: 1280, height: 800});
 

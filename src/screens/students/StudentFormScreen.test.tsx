@@ -1,6 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {createTestStudent} from '../../../test/helpers/factories';
-import {renderAdminArea} from '../../../test/helpers/renderAdminArea';
+import {renderAdminArea} from '../../../test/helpers/screens/adminArea';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  selectOption,
+} from '../../../test/helpers/screens/controls';
 import {listStudents} from '../../services/studentService';
 
 const CLASS_LABEL = 'Class (optional)';
@@ -15,27 +21,27 @@ function renderStudents() {
 describe('a new student', () => {
   async function renderFilledForm() {
     const app = await renderStudents();
-    await app.pressButton('Add student');
-    await app.fillField('Student number', '0042');
-    await app.fillField('Student name', 'Siti Aminah');
+    await pressButton('Add student');
+    await fillField('Student number', '0042');
+    await fillField('Student name', 'Siti Aminah');
     return app;
   }
 
   test('opens after saving, with the leading zeros and the suggested class', async () => {
-    const app = await renderFilledForm();
-    await app.selectOption('8A');
+    await renderFilledForm();
+    await selectOption('8A');
 
-    await app.pressButton('Save');
+    await pressButton('Save');
 
     await screen.findByRole('heading', {name: 'Siti Aminah'});
     expect(screen.getByText('Class 8A · No. 0042')).toBeOnTheScreen();
   });
 
   test('"Save and add another" keeps only the class', async () => {
-    const app = await renderFilledForm();
-    await app.fillField(CLASS_LABEL, '7B');
+    await renderFilledForm();
+    await fillField(CLASS_LABEL, '7B');
 
-    await app.pressButton('Save and add another');
+    await pressButton('Save and add another');
 
     await screen.findByText('Siti Aminah saved');
     expect(screen.getByLabelText('Student number')).toHaveDisplayValue('');
@@ -44,21 +50,21 @@ describe('a new student', () => {
   });
 
   test('the kept class does not count as an unsaved change', async () => {
-    const app = await renderFilledForm();
-    await app.fillField(CLASS_LABEL, '7B');
-    await app.pressButton('Save and add another');
+    await renderFilledForm();
+    await fillField(CLASS_LABEL, '7B');
+    await pressButton('Save and add another');
     await screen.findByText('Siti Aminah saved');
 
-    await app.pressButton('Back');
+    await pressButton('Back');
 
     expect(await screen.findByRole('button', {name: 'Siti Aminah'})).toBeOnTheScreen();
   });
 
   test('a number that differs only in case and spaces names its owner', async () => {
     const app = await renderFilledForm();
-    await app.fillField('Student number', ' a-17 ');
+    await fillField('Student number', ' a-17 ');
 
-    await app.pressButton('Save');
+    await pressButton('Save');
 
     expect(
       await screen.findByHintText('This student number already belongs to Ahmad Fauzi'),
@@ -70,16 +76,16 @@ describe('a new student', () => {
     const app = await renderFilledForm();
     app.failStatements('INSERT INTO Student');
 
-    await app.pressButton('Save and add another');
+    await pressButton('Save and add another');
 
     expect(await screen.findByText(/Device storage is full/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Student name')).toHaveDisplayValue('Siti Aminah');
   });
 
   test('leaving asks first', async () => {
-    const app = await renderFilledForm();
+    await renderFilledForm();
 
-    await app.pressButton('Back');
+    await pressButton('Back');
 
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
@@ -88,17 +94,17 @@ describe('a new student', () => {
 describe('an existing student', () => {
   async function renderForm() {
     const app = await renderStudents();
-    await app.pressButton('Ahmad Fauzi');
-    await app.pressButton('Edit student');
+    await pressButton('Ahmad Fauzi');
+    await pressButton('Edit student');
     await screen.findByLabelText('Student number');
     return app;
   }
 
   test('shows the changed name after saving', async () => {
-    const app = await renderForm();
-    await app.fillField('Student name', 'Ahmad Fauzan');
+    await renderForm();
+    await fillField('Student name', 'Ahmad Fauzan');
 
-    await app.pressButton('Save');
+    await pressButton('Save');
 
     expect(await screen.findByRole('heading', {name: 'Ahmad Fauzan'})).toBeOnTheScreen();
   });
@@ -108,27 +114,27 @@ describe('an existing student', () => {
     [' a-17 ', 0],
     ['', 0],
   ])('the number "%s" shows %i notices about a new card', async (studentNo, expectedCount) => {
-    const app = await renderForm();
+    await renderForm();
 
-    await app.fillField('Student number', studentNo);
+    await fillField('Student number', studentNo);
 
     expect(screen.queryAllByText(REPRINT_NOTICE)).toHaveLength(expectedCount);
   });
 
   test('saving a changed number offers to print the card', async () => {
-    const app = await renderForm();
-    await app.fillField('Student number', 'A-18');
-    await app.pressButton('Save');
+    await renderForm();
+    await fillField('Student number', 'A-18');
+    await pressButton('Save');
 
-    await app.pressButton('Print card');
+    await pressButton('Print card');
 
     expect(await screen.findByLabelText('Card preview for Ahmad Fauzi')).toBeOnTheScreen();
   });
 
   test('switching off "Active" shows the balance left', async () => {
-    const app = await renderForm();
+    await renderForm();
 
-    await app.user.press(screen.getByRole('switch'));
+    await pressControl('switch');
 
     expect(screen.getByText('Rp6,000 is left in the balance')).toBeOnTheScreen();
   });

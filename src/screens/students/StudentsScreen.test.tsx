@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {createTestCard, createTestStudent} from '../../../test/helpers/factories';
-import {renderAdminArea} from '../../../test/helpers/renderAdminArea';
+import {renderAdminArea} from '../../../test/helpers/screens/adminArea';
+import {fillField, pressButton, selectOption} from '../../../test/helpers/screens/controls';
 
 async function renderStudents() {
   const app = await renderAdminArea('Students', async context => {
@@ -17,10 +18,10 @@ function getListedNames() {
 }
 
 test('an empty list leads to the student form', async () => {
-  const app = await renderAdminArea('Students');
+  await renderAdminArea('Students');
   await screen.findByText('No students yet');
 
-  await app.pressButton('Add student');
+  await pressButton('Add student');
 
   expect(await screen.findByRole('heading', {name: 'New student'})).toBeOnTheScreen();
 });
@@ -32,24 +33,24 @@ test('the total includes the balance of an inactive student', async () => {
 });
 
 test.each(['siti', '0042'])('the search "%s" lists only the match', async text => {
-  const app = await renderStudents();
+  await renderStudents();
 
-  await app.fillField('Search name or number', text);
+  await fillField('Search name or number', text);
 
   expect(getListedNames()).toEqual(['Siti Aminah']);
 });
 
 test('the class filter lists only that class', async () => {
-  const app = await renderStudents();
+  await renderStudents();
 
-  await app.selectOption('8A');
+  await selectOption('8A');
 
   expect(getListedNames()).toEqual(['Ahmad Fauzi', 'Dewi Lestari']);
 });
 
 test('a scanned card opens its student', async () => {
   const app = await renderStudents();
-  await app.pressButton('Scan card');
+  await pressButton('Scan card');
 
   await app.scanCode(app.seeded);
 
@@ -58,7 +59,7 @@ test('a scanned card opens its student', async () => {
 
 test('a QR code that is not a card of this school is refused', async () => {
   const app = await renderStudents();
-  await app.pressButton('Scan card');
+  await pressButton('Scan card');
 
   await app.scanCode('0042');
 

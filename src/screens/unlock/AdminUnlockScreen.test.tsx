@@ -1,37 +1,37 @@
 import {screen} from '@testing-library/react-native';
 import {OTHER_PASSWORD} from '../../../dev/demoPassword';
-import {pressAdminArea, submitAdminPassword} from '../../../test/helpers/adminActions';
-import {renderApp} from '../../../test/helpers/renderApp';
+import {openAdminArea, submitAdminPassword} from '../../../test/helpers/screens/adminArea';
+import {renderApp} from '../../../test/helpers/screens/renderApp';
 
 async function renderPrompt() {
   const app = await renderApp();
-  await pressAdminArea(app.user, 'Settings');
+  await openAdminArea('Settings');
   return app;
 }
 
 async function renderLockedOutPrompt() {
   const app = await renderPrompt();
   for (const remainingCount of [4, 3, 2, 1]) {
-    await submitAdminPassword(app.user, OTHER_PASSWORD);
+    await submitAdminPassword(OTHER_PASSWORD);
     await screen.findByText(new RegExp(`${remainingCount} tr(y|ies) left`));
   }
-  await submitAdminPassword(app.user, OTHER_PASSWORD);
+  await submitAdminPassword(OTHER_PASSWORD);
   await screen.findByText('Too many wrong tries');
   return app;
 }
 
 it('continues to the requested screen after the correct password', async () => {
-  const {user} = await renderPrompt();
+  await renderPrompt();
 
-  await submitAdminPassword(user);
+  await submitAdminPassword();
 
   expect(await screen.findByRole('heading', {name: 'Settings'})).toBeOnTheScreen();
 });
 
 it('shows the remaining attempts after a wrong password', async () => {
-  const {user} = await renderPrompt();
+  await renderPrompt();
 
-  await submitAdminPassword(user, OTHER_PASSWORD);
+  await submitAdminPassword(OTHER_PASSWORD);
 
   expect(await screen.findByText('Wrong password. 4 tries left.')).toBeOnTheScreen();
 });
@@ -51,10 +51,10 @@ it('counts the lockout down', async () => {
 });
 
 it('keeps the lockout after a restart', async () => {
-  const {user, restart} = await renderLockedOutPrompt();
+  const {restart} = await renderLockedOutPrompt();
 
   await restart();
-  await pressAdminArea(user, 'Settings');
+  await openAdminArea('Settings');
 
   expect(await screen.findByText('Try again in 60 seconds.')).toBeOnTheScreen();
 });

@@ -5,11 +5,11 @@ import {
   createSchoolInstall,
   dumpData,
   launchInstall,
-  listExportedFiles,
   listStorageDirectories,
   recordSale,
   restoreArchive,
 } from '../../../test/helpers/backup/testInstall';
+import {listCachedFiles} from '../../../test/helpers/listCachedFiles';
 import {listReferencedImagePaths} from '../imageService';
 import {getProduct} from '../productService';
 import {getSchool} from '../schoolService';
@@ -29,7 +29,7 @@ beforeEach(async () => {
 
 function expectNoLeftovers() {
   expect(listStorageDirectories(install)).toEqual(['data-1']);
-  expect(listExportedFiles(install)).toEqual([]);
+  expect(listCachedFiles(install.platform.files, '.zip')).toEqual([]);
 }
 
 describe('archive', () => {

@@ -1,21 +1,22 @@
 import {isDeepStrictEqual} from 'node:util';
-import {interceptOperations} from '../../../test/helpers/backup/interceptOperations';
 import {
-  copyDevice,
   createSchoolInstall,
   dumpData,
   exportBackup,
   launchInstall,
-  listExportedFiles,
   listStorageDirectories,
   recordSale,
   restartInstall,
   restoreArchive,
   undoRestore,
 } from '../../../test/helpers/backup/testInstall';
+import {copyDevice} from '../../../test/helpers/createTestContext';
+import {interceptOperations} from '../../../test/helpers/interceptOperations';
+import {listCachedFiles} from '../../../test/helpers/listCachedFiles';
+import {TIMEOUT_MILLISECONDS} from '../../../test/helpers/runSize';
 import {createBackup} from './createBackup';
 
-const TIMEOUT_MILLISECONDS = 600_000;
+jest.setTimeout(TIMEOUT_MILLISECONDS);
 
 let original;
 let archivePath;
@@ -73,60 +74,50 @@ describe.each([
     expect(newData).not.toEqual(oldData);
   });
 
-  it(
-    'keeps the old data open when it rejects, and otherwise stores the new, for each failure',
-    async () => {
-      for (let index = 0; index < operationCount; index += 1) {
-        const {install, isRejected} = await runOnCopy(action, failAt(index));
-        const restarted = await restartInstall(install);
-
-        expect(await dumpData(restarted.context)).toEqual(isRejected ? oldData : newData);
-        if (isRejected) {
-          expect(await dumpData(install.context)).toEqual(oldData);
-        }
-        [install, restarted].forEach(({platform}) => platform.sqlite.closeConnections());
-      }
-    },
-    TIMEOUT_MILLISECONDS,
-  );
-
-  it(
-    'restarts with exactly the old data or the new, for a kill before each operation',
-    async () => {
-      const killedDevices = [];
-      await runOnCopy(action, ({device}) => killedDevices.push(copyDevice(device)));
-
-      const outcomes = [];
-      for (const device of killedDevices) {
-        const install = await launchInstall(device);
-        const data = await dumpData(install.context);
-        outcomes.push([oldData, newData].findIndex(other => isDeepStrictEqual(data, other)));
-        expect(listStorageDirectories(install).join()).not.toContain('staging');
-        device.sqlite.closeConnections();
-      }
-
-      expect(outcomes.join('')).toMatch(/^0+1*$/);
-    },
-    TIMEOUT_MILLISECONDS,
-  );
-});
-
-it(
-  'leaves no file of a backup that failed, for each failure',
-  async () => {
-    const action = ({platform, context}) => createBackup(platform, context);
-    const {operationCount} = await runOnCopy(action);
-    const earlierExportCount = listExportedFiles(original).length;
-
+  it('keeps the old data open when it rejects, and otherwise stores the new, for each failure', async () => {
     for (let index = 0; index < operationCount; index += 1) {
       const {install, isRejected} = await runOnCopy(action, failAt(index));
+      const restarted = await restartInstall(install);
 
-      expect(listExportedFiles(install)).toHaveLength(earlierExportCount + (isRejected ? 0 : 1));
+      expect(await dumpData(restarted.context)).toEqual(isRejected ? oldData : newData);
       if (isRejected) {
-        expect(listStorageDirectories(install)).toEqual(['data-1', 'data-2']);
+        expect(await dumpData(install.context)).toEqual(oldData);
       }
-      install.platform.sqlite.closeConnections();
+      [install, restarted].forEach(({platform}) => platform.sqlite.closeConnections());
     }
-  },
-  TIMEOUT_MILLISECONDS,
-);
+  });
+
+  it('restarts with exactly the old data or the new, for a kill before each operation', async () => {
+    const killedDevices = [];
+    await runOnCopy(action, ({device}) => killedDevices.push(copyDevice(device)));
+
+    const outcomes = [];
+    for (const device of killedDevices) {
+      const install = await launchInstall(device);
+      const data = await dumpData(install.context);
+      outcomes.push([oldData, newData].findIndex(other => isDeepStrictEqual(data, other)));
+      expect(listStorageDirectories(install).join()).not.toContain('staging');
+      device.sqlite.closeConnections();
+    }
+
+    expect(outcomes.join('')).toMatch(/^0+1*$/);
+  });
+});
+
+it('leaves no file of a backup that failed, for each failure', async () => {
+  const action = ({platform, context}) => createBackup(platform, context);
+  const {operationCount} = await runOnCopy(action);
+  const earlierExportCount = listCachedFiles(original.platform.files, '.zip').length;
+
+  for (let index = 0; index < operationCount; index += 1) {
+    const {install, isRejected} = await runOnCopy(action, failAt(index));
+
+    expect(listCachedFiles(install.platform.files, '.zip')).toHaveLength(
+      earlierExportCount + (isRejected ? 0 : 1),
+    );
+    if (isRejected) {
+      expect(listStorageDirectories(install)).toEqual(['data-1', 'data-2']);
+    }
+    install.platform.sqlite.closeConnections();
+  }
+});

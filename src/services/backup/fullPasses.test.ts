@@ -1,11 +1,11 @@
-import {interceptOperations} from '../../../test/helpers/backup/interceptOperations';
 import {
-  copyDevice,
   createSchoolInstall,
   exportBackup,
   launchInstall,
   restoreArchive,
 } from '../../../test/helpers/backup/testInstall';
+import {copyDevice} from '../../../test/helpers/createTestContext';
+import {interceptOperations} from '../../../test/helpers/interceptOperations';
 
 /** Operations whose cost grows with the history. */
 const FULL_PASS_PATTERN =

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {IS_LONG_RUN, SEED} from '../../../test/helpers/runSize';
 import {InvalidBackupError} from './errors';
 import {parseManifest} from './manifest';
 
@@ -39,6 +40,6 @@ it('returns a manifest or throws InvalidBackupError for any text', () => {
         return error instanceof InvalidBackupError;
       }
     }),
-    {seed: 1, numRuns: process.env.SANGU_LONG_RUN ? 200_000 : 1_000},
+    {seed: SEED, numRuns: IS_LONG_RUN ? 200_000 : 1_000},
   );
 });

@@ -1,10 +1,8 @@
 import {basename} from 'node:path';
 import {createTestStudent} from '../../../test/helpers/factories';
-import {
-  createHtmlFileRenderer,
-  createPdfTestContext,
-  listCachedPdfs,
-} from '../../../test/pdf/createPdfTestContext';
+import {listCachedFiles} from '../../../test/helpers/listCachedFiles';
+import {createHtmlFileRenderer} from '../../../test/pdf/createHtmlFileRenderer';
+import {createPdfTestContext} from '../../../test/pdf/createPdfTestContext';
 import {readPdfPages} from '../../../test/pdf/readPdf';
 import {scanCardSheets} from '../../../test/pdf/scanCardSheets';
 import type {Student} from '../../models/entities';
@@ -128,7 +126,7 @@ describe('with a renderer that stores the HTML', () => {
     });
 
     await expect(exporting).rejects.toThrow('aborted');
-    expect(listCachedPdfs(context.files)).toEqual([]);
+    expect(listCachedFiles(context.files, '.pdf')).toEqual([]);
   });
 });
 

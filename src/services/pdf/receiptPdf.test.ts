@@ -5,11 +5,9 @@ import {
   createTestSale,
   createTestStudent,
 } from '../../../test/helpers/factories';
-import {
-  createHtmlFileRenderer,
-  createPdfTestContext,
-  listCachedPdfs,
-} from '../../../test/pdf/createPdfTestContext';
+import {listCachedFiles} from '../../../test/helpers/listCachedFiles';
+import {createHtmlFileRenderer} from '../../../test/pdf/createHtmlFileRenderer';
+import {createPdfTestContext} from '../../../test/pdf/createPdfTestContext';
 import {buildSaleDetail} from '../../../test/pdf/documentFixtures';
 import {readPdfPages} from '../../../test/pdf/readPdf';
 import {topUpBalance} from '../balanceService';
@@ -60,7 +58,7 @@ it('renders simultaneous requests one after another', async () => {
 
   await Promise.all([1, 2, 3].map(() => exportReceiptPdf(context, buildSaleDetail())));
 
-  expect(listCachedPdfs(context.files)).toHaveLength(3);
+  expect(listCachedFiles(context.files, '.pdf')).toHaveLength(3);
 });
 
 it('renders again after a failure', async () => {
@@ -70,7 +68,7 @@ it('renders again after a failure', async () => {
 
   await exportReceiptPdf(context, buildSaleDetail());
 
-  expect(listCachedPdfs(context.files)).toHaveLength(1);
+  expect(listCachedFiles(context.files, '.pdf')).toHaveLength(1);
 });
 
 it('rejects and deletes a PDF with an unexpected page count', async () => {
@@ -84,5 +82,5 @@ it('rejects and deletes a PDF with an unexpected page count', async () => {
     'Expected 1 PDF pages but rendered 2',
   );
 
-  expect(listCachedPdfs(context.files)).toEqual([]);
+  expect(listCachedFiles(context.files, '.pdf')).toEqual([]);
 });

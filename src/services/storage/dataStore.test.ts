@@ -1,14 +1,13 @@
 import {existsSync, mkdirSync, rmSync, writeFileSync} from 'node:fs';
-import {interceptOperations} from '../../../test/helpers/backup/interceptOperations';
 import {seedSmallSchool} from '../../../test/helpers/backup/seedSmallSchool';
 import {
-  copyDevice,
   createSchoolInstall,
   launchInstall,
   listStorageDirectories,
   restartInstall,
 } from '../../../test/helpers/backup/testInstall';
-import {createTestServices} from '../../../test/helpers/createTestContext';
+import {copyDevice, createTestServices} from '../../../test/helpers/createTestContext';
+import {interceptOperations} from '../../../test/helpers/interceptOperations';
 import {getSchool} from '../schoolService';
 import {getDatabasePath, getRootDirectory} from './storageLayout';
 

@@ -1,36 +1,30 @@
-import type {Page} from '@playwright/test';
-import type {TFunction} from 'i18next';
+import {ScreenDriver} from './screenDriver';
 
 /** The Top-up and adjustment screens. */
-export class BalanceEntryDriver {
-  constructor(
-    private readonly page: Page,
-    private readonly t: TFunction,
-  ) {}
-
+export class BalanceEntryDriver extends ScreenDriver {
   async selectQuickAmount(amount: number): Promise<void> {
     const name = this.t('common.quickAmount', {thousands: amount / 1_000});
-    await this.page.getByRole('radio', {name, exact: true}).click();
+    await this.selectOption(name, {exact: true});
   }
 
   async fillAmount(text: string): Promise<void> {
-    await this.page.getByRole('textbox', {name: this.t('balance.amount')}).fill(text);
+    await this.getTextbox(this.t('balance.amount')).fill(text);
   }
 
   async selectDirection(direction: 'add' | 'subtract'): Promise<void> {
-    await this.page.getByRole('radio', {name: this.t(`balance.adjustment.${direction}`)}).click();
+    await this.selectOption(this.t(`balance.adjustment.${direction}`));
   }
 
   async fillReason(text: string): Promise<void> {
-    await this.page.getByRole('textbox', {name: this.t('balance.adjustment.reason')}).fill(text);
+    await this.getTextbox(this.t('balance.adjustment.reason')).fill(text);
   }
 
   async confirmEntry(kind: 'topUp' | 'adjustment'): Promise<void> {
-    await this.page.getByRole('button', {name: this.t(`balance.${kind}.confirm`)}).click();
+    await this.pressButton(this.t(`balance.${kind}.confirm`));
   }
 
   /** Returns to the picker or to the student. */
   async closeResult(): Promise<void> {
-    await this.page.getByRole('button', {name: this.t('common.done')}).click();
+    await this.pressButton(this.t('common.done'));
   }
 }

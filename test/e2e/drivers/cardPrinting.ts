@@ -1,23 +1,16 @@
-import type {Page} from '@playwright/test';
-import type {TFunction} from 'i18next';
 import {AdminUnlockDriver} from './adminUnlock';
+import {ScreenDriver} from './screenDriver';
 
-export class CardPrintingDriver {
-  constructor(
-    private readonly page: Page,
-    private readonly t: TFunction,
-  ) {}
-
+export class CardPrintingDriver extends ScreenDriver {
   async openScreen(): Promise<void> {
-    const {page, t} = this;
-    await page.getByRole('tab', {name: t('common.tabs.admin')}).click();
-    await page.getByRole('button', {name: t('admin.areas.cards.description')}).click();
-    await new AdminUnlockDriver(page, t).submitPassword();
-    await page.getByRole('heading', {name: t('cards.title')}).waitFor();
+    await this.openTab('admin');
+    await this.pressButton(this.t('admin.areas.cards.description'));
+    await new AdminUnlockDriver(this.page, this.t).submitPassword();
+    await this.page.getByRole('heading', {name: this.t('cards.title')}).waitFor();
   }
 
   async searchStudents(query: string): Promise<void> {
-    await this.page.getByRole('searchbox', {name: this.t('cards.search')}).fill(query);
+    await this.fillSearchBox(this.t('cards.search'), query);
   }
 
   async toggleStudent(name: string): Promise<void> {
@@ -29,15 +22,15 @@ export class CardPrintingDriver {
   }
 
   async selectClass(className: string): Promise<void> {
-    await this.page.getByRole('radio', {name: className, exact: true}).click();
+    await this.selectOption(className, {exact: true});
     await this.page.getByRole('checkbox', {name: this.t('cards.selectClass', {className})}).click();
   }
 
   async prepareCards(): Promise<void> {
-    await this.page.getByRole('button', {name: this.t('cards.print')}).click();
+    await this.pressButton(this.t('cards.print'));
   }
 
   async shareCards(): Promise<void> {
-    await this.page.getByRole('button', {name: this.t('documents.printOrShare')}).click();
+    await this.pressButton(this.t('documents.printOrShare'));
   }
 }

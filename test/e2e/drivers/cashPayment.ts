@@ -1,25 +1,20 @@
-import type {Locator, Page} from '@playwright/test';
-import type {TFunction} from 'i18next';
+import type {Locator} from '@playwright/test';
+import {ScreenDriver} from './screenDriver';
 
-export class CashPaymentDriver {
-  constructor(
-    private readonly page: Page,
-    private readonly t: TFunction,
-  ) {}
-
+export class CashPaymentDriver extends ScreenDriver {
   /** `amount` is in rupiah, such as 20,000 for the 20k button. */
   async chooseQuickAmount(amount: number): Promise<void> {
     const name = this.t('common.quickAmount', {thousands: amount / 1_000});
-    await this.page.getByRole('radio', {name, exact: true}).click();
+    await this.selectOption(name, {exact: true});
   }
 
   async typeAmount(text: string): Promise<void> {
-    await this.page.getByRole('textbox', {name: this.t('payment.received')}).fill(text);
+    await this.getTextbox(this.t('payment.received')).fill(text);
   }
 
   /** The Receipt screen opens afterwards. */
   async confirm(): Promise<void> {
-    await this.page.getByRole('button', {name: this.t('payment.confirm')}).click();
+    await this.pressButton(this.t('payment.confirm'));
   }
 
   /** Its text holds the label and the amount. */

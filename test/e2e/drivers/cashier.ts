@@ -1,14 +1,9 @@
-import type {Locator, Page} from '@playwright/test';
-import type {TFunction} from 'i18next';
+import type {Locator} from '@playwright/test';
+import {ScreenDriver} from './screenDriver';
 
-export class CashierDriver {
-  constructor(
-    private readonly page: Page,
-    private readonly t: TFunction,
-  ) {}
-
+export class CashierDriver extends ScreenDriver {
   async open(): Promise<void> {
-    await this.page.getByRole('tab', {name: this.t('common.tabs.cashier')}).click();
+    await this.openTab('cashier');
   }
 
   /** Taps the product's tile `qty` times. */
@@ -19,11 +14,11 @@ export class CashierDriver {
   }
 
   async search(text: string): Promise<void> {
-    await this.page.getByRole('searchbox', {name: this.t('cashier.search')}).fill(text);
+    await this.fillSearchBox(this.t('cashier.search'), text);
   }
 
   async openScanner(): Promise<void> {
-    await this.getButton(this.t('cashier.scan')).click();
+    await this.getLastButton(this.t('cashier.scan')).click();
   }
 
   /** Opens the phone's cart sheet. */
@@ -32,7 +27,7 @@ export class CashierDriver {
   }
 
   async pressPlus(productName: string): Promise<void> {
-    await this.getButton(this.t('cashier.increment', {productName})).click();
+    await this.getLastButton(this.t('cashier.increment', {productName})).click();
   }
 
   async editQuantity(productName: string, qty: number): Promise<void> {
@@ -40,15 +35,15 @@ export class CashierDriver {
   }
 
   async clearCart(): Promise<void> {
-    await this.getButton(this.t('cashier.clear')).click();
+    await this.getLastButton(this.t('cashier.clear')).click();
   }
 
   async startCashPayment(): Promise<void> {
-    await this.getButton(this.t('common.cash')).click();
+    await this.getLastButton(this.t('common.cash')).click();
   }
 
   async startBalancePayment(): Promise<void> {
-    await this.getButton(this.t('cashier.studentBalance')).click();
+    await this.getLastButton(this.t('cashier.studentBalance')).click();
   }
 
   getGrid(): Locator {
@@ -61,7 +56,7 @@ export class CashierDriver {
 
   /** The phone's bar, whose text holds the item count and the total. */
   getCartSummary(): Locator {
-    return this.page.getByRole('button', {name: this.t('cashier.openCart')});
+    return this.getButton(this.t('cashier.openCart'));
   }
 
   getCartPanel(): Locator {
@@ -69,11 +64,11 @@ export class CashierDriver {
   }
 
   getQuantityButton(productName: string, qty: number): Locator {
-    return this.getButton(this.t('cashier.editQuantity', {productName, qty}));
+    return this.getLastButton(this.t('cashier.editQuantity', {productName, qty}));
   }
 
   /** The open sheet repeats the bar's buttons, and comes after them. */
-  private getButton(name: string): Locator {
-    return this.page.getByRole('button', {name, exact: true}).last();
+  private getLastButton(name: string): Locator {
+    return this.getButton(name, {exact: true}).last();
   }
 }

@@ -1,27 +1,29 @@
-import type {Locator, Page} from '@playwright/test';
-import type {TFunction} from 'i18next';
+import type {Locator} from '@playwright/test';
 import type {ADMIN_AREAS} from '../../../src/navigation/adminAreas';
+import {AdminUnlockDriver} from './adminUnlock';
+import {ScreenDriver} from './screenDriver';
 
 type AreaKey = (typeof ADMIN_AREAS)[number]['key'];
 
-export class DashboardDriver {
-  constructor(
-    private readonly page: Page,
-    private readonly t: TFunction,
-  ) {}
-
+export class DashboardDriver extends ScreenDriver {
   async open(): Promise<void> {
-    await this.page.getByRole('tab', {name: this.t('common.tabs.dashboard')}).click();
+    await this.openTab('dashboard');
   }
 
   /** A locked session shows the password prompt first. */
   async openArea(key: AreaKey): Promise<void> {
     const name = this.t(`admin.areas.${key}.title`);
-    await this.page.getByRole('button', {name, exact: true}).click();
+    await this.pressButton(name, {exact: true});
+  }
+
+  /** The session must be locked. */
+  async unlockArea(key: AreaKey): Promise<void> {
+    await this.openArea(key);
+    await new AdminUnlockDriver(this.page, this.t).submitPassword();
   }
 
   async lockSession(): Promise<void> {
-    await this.page.getByRole('button', {name: this.t('admin.lockNow'), exact: true}).click();
+    await this.pressButton(this.t('admin.lockNow'), {exact: true});
   }
 
   /** Its text is the amount, such as `Rp0`. */
@@ -32,17 +34,17 @@ export class DashboardDriver {
   /** Its text is the count. */
   getTileCount(tile: 'transactions' | 'students' | 'products'): Locator {
     const name = `${this.t(`dashboard.tiles.${tile}`)}:`;
-    return this.page.getByRole('button', {name}).getByText(/^\d/);
+    return this.getButton(name).getByText(/^\d/);
   }
 
   /** A click opens Add Stock. */
   getLowStockRow(productName: string): Locator {
-    return this.page.getByRole('button', {name: productName});
+    return this.getButton(productName);
   }
 
   getShowAllButton(productCount: number): Locator {
     const name = this.t('dashboard.lowStock.showAll', {productCount});
-    return this.page.getByRole('button', {name});
+    return this.getButton(name);
   }
 
   getEmptyLowStock(): Locator {

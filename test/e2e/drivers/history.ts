@@ -1,25 +1,20 @@
-import type {Locator, Page} from '@playwright/test';
-import type {TFunction} from 'i18next';
+import type {Locator} from '@playwright/test';
 import type {PaymentMethod} from '../../../src/models/entities';
 import type {PERIOD_PRESETS} from '../../../src/screens/history/period';
+import {ScreenDriver} from './screenDriver';
 
-export class HistoryDriver {
-  constructor(
-    private readonly page: Page,
-    private readonly t: TFunction,
-  ) {}
-
+export class HistoryDriver extends ScreenDriver {
   async open(): Promise<void> {
-    await this.page.getByRole('tab', {name: this.t('common.tabs.history')}).click();
+    await this.openTab('history');
   }
 
   async openPeriodSheet(): Promise<void> {
-    await this.page.getByRole('button', {name: `${this.t('history.period')}:`}).click();
+    await this.pressButton(`${this.t('history.period')}:`);
   }
 
   async selectPreset(preset: (typeof PERIOD_PRESETS)[number]): Promise<void> {
     await this.openPeriodSheet();
-    await this.page.getByRole('radio', {name: this.t(`history.presets.${preset}`)}).click();
+    await this.selectOption(this.t(`history.presets.${preset}`));
   }
 
   /** The period sheet must be open. */
@@ -28,20 +23,20 @@ export class HistoryDriver {
   }
 
   async closePeriodSheet(): Promise<void> {
-    await this.page.getByRole('button', {name: this.t('common.done')}).click();
+    await this.pressButton(this.t('common.done'));
   }
 
   async openMethodSheet(): Promise<void> {
-    await this.page.getByRole('button', {name: `${this.t('history.method')}:`}).click();
+    await this.pressButton(`${this.t('history.method')}:`);
   }
 
   async selectMethod(method: PaymentMethod): Promise<void> {
     await this.openMethodSheet();
-    await this.page.getByRole('radio', {name: this.t(`common.${method}`)}).click();
+    await this.selectOption(this.t(`common.${method}`));
   }
 
   async searchReceipt(text: string): Promise<void> {
-    await this.page.getByRole('searchbox', {name: this.t('history.search')}).fill(text);
+    await this.fillSearchBox(this.t('history.search'), text);
   }
 
   async openSale(receiptNo: string): Promise<void> {
@@ -49,11 +44,11 @@ export class HistoryDriver {
   }
 
   getSaleRow(receiptNo: string): Locator {
-    return this.page.getByRole('button', {name: receiptNo});
+    return this.getButton(receiptNo);
   }
 
   getSaleRows(): Locator {
-    return this.page.getByRole('button', {name: /\d{8}-\d{4}/});
+    return this.getButton(/\d{8}-\d{4}/);
   }
 
   /** Its text holds the count and the total of the filter. */

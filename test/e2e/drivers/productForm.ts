@@ -1,51 +1,38 @@
-import type {Locator, Page} from '@playwright/test';
-import type {TFunction} from 'i18next';
+import type {Locator} from '@playwright/test';
+import {ScreenDriver} from './screenDriver';
 
 type ProductField = 'name' | 'price' | 'barcode' | 'threshold';
 
-export class ProductFormDriver {
-  constructor(
-    private readonly page: Page,
-    private readonly t: TFunction,
-  ) {}
-
+export class ProductFormDriver extends ScreenDriver {
   async fillFields(values: Partial<Record<ProductField, string>>): Promise<void> {
     for (const [field, text] of Object.entries(values)) {
       await this.getField(field as ProductField).fill(text);
     }
   }
 
-  async openPhotoPicker(): Promise<void> {
-    await this.clickButton(this.t('products.form.addPhoto'));
-  }
-
   /** A new product then asks for its first stock. */
   async save(): Promise<void> {
-    await this.clickButton(this.t('common.save'));
+    await this.pressButton(this.t('common.save'), {exact: true});
   }
 
   async saveAndAddAnother(): Promise<void> {
-    await this.clickButton(this.t('common.saveAndAddAnother'));
+    await this.pressButton(this.t('common.saveAndAddAnother'), {exact: true});
   }
 
   async addFirstStock(qty: number): Promise<void> {
-    await this.page.getByRole('textbox', {name: this.t('stock.quantity')}).fill(String(qty));
-    await this.clickButton(this.t('stock.confirm.in'));
+    await this.getTextbox(this.t('stock.quantity')).fill(String(qty));
+    await this.pressButton(this.t('stock.confirm.in'), {exact: true});
   }
 
   async skipFirstStock(): Promise<void> {
-    await this.clickButton(this.t('stock.later'));
+    await this.pressButton(this.t('stock.later'), {exact: true});
   }
 
   async openRemovalSheet(kind: 'delete' | 'deactivate'): Promise<void> {
-    await this.clickButton(this.t(`products.${kind}.action`));
+    await this.pressButton(this.t(`products.${kind}.action`), {exact: true});
   }
 
   getField(field: ProductField): Locator {
-    return this.page.getByRole('textbox', {name: this.t(`products.form.${field}`)});
-  }
-
-  private async clickButton(name: string): Promise<void> {
-    await this.page.getByRole('button', {name, exact: true}).click();
+    return this.getTextbox(this.t(`products.form.${field}`));
   }
 }

@@ -1,29 +1,23 @@
-import type {Locator, Page} from '@playwright/test';
-import type {TFunction} from 'i18next';
-import {AdminUnlockDriver} from './adminUnlock';
+import type {Locator} from '@playwright/test';
 import {DashboardDriver} from './dashboard';
+import {goBack} from './navigation';
+import {ScreenDriver} from './screenDriver';
 
 type ReportKind = 'daily' | 'monthly';
 
-export class ReportsDriver {
-  constructor(
-    private readonly page: Page,
-    private readonly t: TFunction,
-  ) {}
-
+export class ReportsDriver extends ScreenDriver {
   /** Starts on the Dashboard, with a locked session. */
   async open(): Promise<void> {
-    await new DashboardDriver(this.page, this.t).openArea('reports');
-    await new AdminUnlockDriver(this.page, this.t).submitPassword();
+    await new DashboardDriver(this.page, this.t).unlockArea('reports');
     await this.page.getByRole('heading', {name: this.t('reports.title')}).waitFor();
   }
 
   async selectTab(kind: ReportKind): Promise<void> {
-    await this.page.getByRole('radio', {name: this.t(`reports.${kind}.tab`)}).click();
+    await this.selectOption(this.t(`reports.${kind}.tab`));
   }
 
   async showPreviousPeriod(kind: ReportKind): Promise<void> {
-    await this.page.getByRole('button', {name: this.t(`reports.${kind}.previous`)}).click();
+    await this.pressButton(this.t(`reports.${kind}.previous`));
   }
 
   async scrollToTopProducts(): Promise<void> {
@@ -32,21 +26,21 @@ export class ReportsDriver {
   }
 
   async sharePdf(): Promise<void> {
-    await this.page.getByRole('button', {name: this.t('reports.share')}).click();
+    await this.pressButton(this.t('reports.share'));
   }
 
   async goBack(): Promise<void> {
-    await this.page.getByRole('button', {name: this.t('common.back'), exact: true}).click();
+    await goBack(this.page, this.t);
   }
 
   /** Its text is the period, and a click opens the date picker. */
   getPeriodButton(kind: ReportKind): Locator {
-    return this.page.getByRole('button', {name: this.t(`reports.${kind}.pick`)});
+    return this.getButton(this.t(`reports.${kind}.pick`));
   }
 
   /** A row of the monthly report. A click opens that day's report. */
   getDayRow(dayOfMonth: number): Locator {
-    return this.page.getByRole('button', {name: new RegExp(`^\\w+, ${dayOfMonth} `)});
+    return this.getButton(new RegExp(`^\\w+, ${dayOfMonth} `));
   }
 
   /** Its `aria-valuetext` describes the selected bar. */

@@ -1,32 +1,33 @@
 import type {Locator, Page} from '@playwright/test';
 import type {TFunction} from 'i18next';
+import {ScreenDriver} from './screenDriver';
 
 const SCAN_LABEL_KEYS = {products: 'products.scanBarcode', students: 'students.scanCard'} as const;
 
 /** Products and the Add Stock picker, or Students and the Top-up picker. */
-export class SearchListDriver {
+export class SearchListDriver extends ScreenDriver {
   constructor(
-    private readonly page: Page,
-    private readonly t: TFunction,
+    page: Page,
+    t: TFunction,
     private readonly area: 'products' | 'students',
-  ) {}
+  ) {
+    super(page, t);
+  }
 
   async search(text: string): Promise<void> {
-    await this.page
-      .getByRole('searchbox', {name: this.t(`${this.area}.searchPlaceholder`)})
-      .fill(text);
+    await this.fillSearchBox(this.t(`${this.area}.searchPlaceholder`), text);
   }
 
   async selectFilter(label: string): Promise<void> {
-    await this.page.getByRole('radio', {name: label}).click();
+    await this.selectOption(label);
   }
 
   async openScanner(): Promise<void> {
-    await this.page.getByRole('button', {name: this.t(SCAN_LABEL_KEYS[this.area])}).click();
+    await this.pressButton(this.t(SCAN_LABEL_KEYS[this.area]));
   }
 
   async openNewForm(): Promise<void> {
-    await this.page.getByRole('button', {name: this.t(`${this.area}.add`)}).click();
+    await this.pressButton(this.t(`${this.area}.add`));
   }
 
   async openItem(name: string): Promise<void> {
@@ -35,6 +36,6 @@ export class SearchListDriver {
   }
 
   getRow(name: string): Locator {
-    return this.page.getByRole('button', {name});
+    return this.getButton(name);
   }
 }

@@ -1,20 +1,13 @@
-import type {Page} from '@playwright/test';
-import type {TFunction} from 'i18next';
+import {ScreenDriver} from './screenDriver';
 
-export class SettingsDriver {
-  constructor(
-    private readonly page: Page,
-    private readonly t: TFunction,
-  ) {}
-
+export class SettingsDriver extends ScreenDriver {
   async pressRow(title: string): Promise<void> {
-    await this.page.getByRole('button', {name: title}).click();
+    await this.pressButton(title);
   }
 
   async confirmKeyRegeneration(password: string): Promise<void> {
-    const {page, t} = this;
-    await page.getByLabel(t('auth.adminPassword')).fill(password);
-    await page.getByRole('button', {name: t('settings.cardKey.confirm'), exact: true}).click();
-    await page.getByText(t('settings.cardKey.doneTitle')).waitFor();
+    await this.fillAdminPassword(password);
+    await this.pressButton(this.t('settings.cardKey.confirm'), {exact: true});
+    await this.page.getByText(this.t('settings.cardKey.doneTitle')).waitFor();
   }
 }

@@ -1,18 +1,12 @@
-import type {Page} from '@playwright/test';
-import type {TFunction} from 'i18next';
+import {ScreenDriver} from './screenDriver';
 
-export class SetupWizardDriver {
-  constructor(
-    private readonly page: Page,
-    private readonly t: TFunction,
-  ) {}
-
+export class SetupWizardDriver extends ScreenDriver {
   async pressContinue(): Promise<void> {
-    await this.page.getByRole('button', {name: this.t('setup.continue')}).click();
+    await this.pressButton(this.t('setup.continue'));
   }
 
   async enterSchoolName(name: string): Promise<void> {
-    await this.page.getByRole('textbox', {name: this.t('setup.schoolName')}).fill(name);
+    await this.getTextbox(this.t('setup.schoolName')).fill(name);
   }
 
   async enterPasswords(password: string, confirmation = password): Promise<void> {
@@ -21,7 +15,7 @@ export class SetupWizardDriver {
   }
 
   async finishSetup(): Promise<void> {
-    await this.page.getByRole('button', {name: this.t('setup.finish')}).click();
+    await this.pressButton(this.t('setup.finish'));
   }
 
   async completeWizard(schoolName: string, password: string): Promise<void> {

@@ -1,41 +1,36 @@
-import type {Locator, Page} from '@playwright/test';
-import type {TFunction} from 'i18next';
+import type {Locator} from '@playwright/test';
 import type {BalanceEntry} from '../../../src/models/entities';
+import {ScreenDriver} from './screenDriver';
 
-export class StudentDetailDriver {
-  constructor(
-    private readonly page: Page,
-    private readonly t: TFunction,
-  ) {}
-
+export class StudentDetailDriver extends ScreenDriver {
   async openForm(): Promise<void> {
-    await this.clickButton(this.t('students.detail.edit'));
+    await this.pressButton(this.t('students.detail.edit'));
   }
 
   async openTopUp(): Promise<void> {
-    await this.page.getByRole('button', {name: this.t('balance.topUp.title'), exact: true}).click();
+    await this.pressButton(this.t('balance.topUp.title'), {exact: true});
   }
 
   /** Only a phone in portrait collapses the adjustment, card replacement and removal. */
   async expandActions(): Promise<void> {
-    await this.clickButton(this.t('students.detail.more'));
+    await this.pressButton(this.t('students.detail.more'));
   }
 
   async openAdjustment(): Promise<void> {
-    await this.clickButton(this.t('balance.adjustment.title'));
+    await this.pressButton(this.t('balance.adjustment.title'));
   }
 
   async openSheet(action: 'replaceCard' | 'delete' | 'deactivate'): Promise<void> {
-    await this.clickButton(this.t(`students.${action}.action`));
+    await this.pressButton(this.t(`students.${action}.action`));
   }
 
   async confirmSheet(action: 'replaceCard' | 'delete' | 'deactivate'): Promise<void> {
     const name = this.t(`students.${action}.confirm`);
-    await this.page.getByRole('button', {name, exact: true}).click();
+    await this.pressButton(name, {exact: true});
   }
 
   async skipPrinting(): Promise<void> {
-    await this.clickButton(this.t('students.later'));
+    await this.pressButton(this.t('students.later'));
   }
 
   /** Its text is the amount, such as `Rp8,000`. */
@@ -52,9 +47,5 @@ export class StudentDetailDriver {
       .locator('..')
       .filter({hasText: /\d\d[:.]\d\d/});
     return titles.locator('..');
-  }
-
-  private async clickButton(name: string): Promise<void> {
-    await this.page.getByRole('button', {name}).click();
   }
 }

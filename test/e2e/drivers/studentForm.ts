@@ -1,14 +1,9 @@
-import type {Locator, Page} from '@playwright/test';
-import type {TFunction} from 'i18next';
+import type {Locator} from '@playwright/test';
+import {ScreenDriver} from './screenDriver';
 
 type StudentField = 'studentNo' | 'name' | 'className';
 
-export class StudentFormDriver {
-  constructor(
-    private readonly page: Page,
-    private readonly t: TFunction,
-  ) {}
-
+export class StudentFormDriver extends ScreenDriver {
   async fillFields(values: Partial<Record<StudentField, string>>): Promise<void> {
     for (const [field, text] of Object.entries(values)) {
       await this.getField(field as StudentField).fill(text);
@@ -21,14 +16,14 @@ export class StudentFormDriver {
 
   /** A new student's detail opens next. */
   async save(): Promise<void> {
-    await this.page.getByRole('button', {name: this.t('common.save'), exact: true}).click();
+    await this.pressButton(this.t('common.save'), {exact: true});
   }
 
   async saveAndAddAnother(): Promise<void> {
-    await this.page.getByRole('button', {name: this.t('common.saveAndAddAnother')}).click();
+    await this.pressButton(this.t('common.saveAndAddAnother'));
   }
 
   getField(field: StudentField): Locator {
-    return this.page.getByRole('textbox', {name: this.t(`students.form.${field}`)});
+    return this.getTextbox(this.t(`students.form.${field}`));
   }
 }

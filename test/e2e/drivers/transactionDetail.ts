@@ -1,14 +1,9 @@
-import type {Locator, Page} from '@playwright/test';
-import type {TFunction} from 'i18next';
+import type {Locator} from '@playwright/test';
+import {ScreenDriver} from './screenDriver';
 
-export class TransactionDetailDriver {
-  constructor(
-    private readonly page: Page,
-    private readonly t: TFunction,
-  ) {}
-
+export class TransactionDetailDriver extends ScreenDriver {
   async reprintReceipt(): Promise<void> {
-    await this.page.getByRole('button', {name: this.t('history.detail.reprint')}).click();
+    await this.pressButton(this.t('history.detail.reprint'));
   }
 
   /** Its text holds the quantity and the unit price, such as `2 × Rp4,000`. */

@@ -25,10 +25,6 @@ export class AppDriver<Seeded = undefined> {
     await this.page.evaluate(text => window.previewControls.scanCode(text), code);
   }
 
-  async denyCameraPermission(): Promise<void> {
-    await this.page.evaluate(() => window.previewControls.setCameraPermission(false));
-  }
-
   /** Chooses `path` in the file or image picker that `openPicker` opens. */
   async pickFile(path: string, openPicker: () => Promise<unknown>): Promise<void> {
     const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), openPicker()]);

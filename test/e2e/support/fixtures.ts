@@ -25,9 +25,7 @@ export interface OpenAppOptions<Seeded> {
   faults?: Fault[];
 }
 
-export type OpenApp = <Seeded = undefined>(
-  options?: OpenAppOptions<Seeded>,
-) => Promise<AppDriver<Seeded>>;
+type OpenApp = <Seeded = undefined>(options?: OpenAppOptions<Seeded>) => Promise<AppDriver<Seeded>>;
 
 interface Fixtures {
   /** Opens a new install: in `page` on the first call, and in a new page on later calls. */

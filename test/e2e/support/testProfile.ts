@@ -2,11 +2,11 @@ import {randomUUID} from 'node:crypto';
 import {cpSync, mkdirSync} from 'node:fs';
 import {getProfileDirectory} from '../../../dev/dataPaths';
 import {getDemoTemplate} from '../../../dev/demo/demoTemplate';
-import {createInstallData, withInstallData} from '../../../dev/installData';
+import {createInstallData} from '../../../dev/installData';
+import {createDevice, withDeviceData} from '../../helpers/device';
 import {createTestSchool} from '../../helpers/factories';
 import type {Seed} from '../../helpers/seed';
-import {createNodeServices} from '../../platform/nodeServices';
-import {createTestClock, TEST_TIMESTAMP} from '../../platform/testClock';
+import {TEST_TIMESTAMP} from '../../platform/testClock';
 import {TEST_PROFILE_PREFIX} from './testAddress';
 
 /** `school` has completed the setup wizard and holds nothing else. */
@@ -14,10 +14,6 @@ export type TestScenario = 'empty' | 'school' | 'demo';
 
 function createProfileName(): string {
   return TEST_PROFILE_PREFIX + randomUUID();
-}
-
-function createProfilePlatform(profileName: string) {
-  return {...createNodeServices(getProfileDirectory(profileName)), clock: createTestClock()};
 }
 
 /** Returns the name of a new profile. */
@@ -28,7 +24,7 @@ export async function createTestProfile(scenario: TestScenario): Promise<string>
   if (scenario === 'demo') {
     cpSync(await getDemoTemplate('test', TEST_TIMESTAMP), rootDirectory, {recursive: true});
   } else if (scenario === 'school') {
-    await createInstallData(createProfilePlatform(profileName), createTestSchool);
+    await createInstallData(createDevice(rootDirectory), createTestSchool);
   }
   return profileName;
 }
@@ -45,6 +41,5 @@ export function withProfileData<Result>(
   profileName: string,
   callback: Seed<Result>,
 ): Promise<Result> {
-  const platform = createProfilePlatform(profileName);
-  return withInstallData(platform, context => callback({...context, clock: platform.clock}));
+  return withDeviceData(createDevice(getProfileDirectory(profileName)), callback);
 }

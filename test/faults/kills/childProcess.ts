@@ -4,8 +4,8 @@
  * leaves behind, and counting them makes each kill repeatable, which a timer would not.
  */
 import fs from 'node:fs';
-import {DEMO_PASSWORD} from '../../../dev/demoPassword';
 import {createRandom} from '../../../dev/demo/random';
+import {DEMO_PASSWORD} from '../../../dev/demoPassword';
 import {applyRestore} from '../../../src/services/backup/applyRestore';
 import {planRestore, planUndo} from '../../../src/services/backup/planRestore';
 import {createPasswordGuard} from '../../../src/services/passwordService';
@@ -14,8 +14,8 @@ import type {ServiceContext} from '../../../src/services/serviceContext';
 import {createDataStore} from '../../../src/services/storage/dataStore';
 import {openDeviceDb} from '../../../src/services/storage/deviceDb';
 import {listStudents} from '../../../src/services/studentService';
+import {createDevice, getReadyContext} from '../../helpers/device';
 import {createTestSale} from '../../helpers/factories';
-import {createDevice, getReadyContext} from '../support/device';
 import type {ChildMessage, ChildRequest} from './runChild';
 
 const STANDARD_OUTPUT = 1;

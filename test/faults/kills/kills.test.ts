@@ -9,10 +9,10 @@ import {
   recordSale,
   restoreArchive,
 } from '../../helpers/backup/testInstall';
+import {withDeviceCopy} from '../../helpers/device';
 import {createTestProduct, createTestSchool, createTestStudent} from '../../helpers/factories';
-import {withDeviceCopy} from '../support/device';
-import {setUpDeviceTemplate} from '../support/deviceTemplate';
-import {IS_LONG_RUN, printLongRunCounts, SEED, TIMEOUT_MILLISECONDS} from '../support/runSize';
+import {IS_LONG_RUN, printLongRunCounts, SEED, TIMEOUT_MILLISECONDS} from '../../helpers/runSize';
+import {setUpDeviceTemplate} from '../deviceTemplate';
 import {setUpChildProcess} from './runChild';
 import {withRelaunchedCopy} from './withRelaunchedCopy';
 

@@ -2,7 +2,7 @@ import {execFile, spawnSync} from 'node:child_process';
 import {join} from 'node:path';
 import {promisify} from 'node:util';
 import type {SaleDetail} from '../../../src/models/entities';
-import {createTemporaryDirectory, deleteDirectory} from '../support/device';
+import {createTemporaryDirectory, deleteDirectory} from '../../helpers/device';
 
 export interface ChildRequest {
   rootDirectory: string;

@@ -1,6 +1,6 @@
 import {launchInstall, type TestInstall} from '../../helpers/backup/testInstall';
+import {withDeviceCopy} from '../../helpers/device';
 import {findInvariantViolations} from '../../helpers/findInvariantViolations';
-import {withDeviceCopy} from '../support/device';
 
 /**
  * Launches the app on a copy of the device, asserts that its database is sound, and runs

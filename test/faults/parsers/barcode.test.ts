@@ -4,7 +4,7 @@ import {findProductByBarcode, updateProduct} from '../../../src/services/product
 import {normalizeBarcode} from '../../../src/utils/barcode';
 import {createTestContext} from '../../helpers/createTestContext';
 import {buildProductInput, createTestProduct} from '../../helpers/factories';
-import {TIMEOUT_MILLISECONDS} from '../support/runSize';
+import {TIMEOUT_MILLISECONDS} from '../../helpers/runSize';
 import {createRandomText, DATABASE_PARAMETERS, PURE_PARAMETERS} from './randomText';
 
 jest.setTimeout(TIMEOUT_MILLISECONDS);

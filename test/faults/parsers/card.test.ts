@@ -4,7 +4,7 @@ import {ForeignCardError} from '../../../src/models/errors';
 import {resolveCard} from '../../../src/services/cardService';
 import {createTestContext} from '../../helpers/createTestContext';
 import {createTestCard, createTestSchool, createTestStudent} from '../../helpers/factories';
-import {IS_LONG_RUN, printLongRunCounts, TIMEOUT_MILLISECONDS} from '../support/runSize';
+import {IS_LONG_RUN, printLongRunCounts, TIMEOUT_MILLISECONDS} from '../../helpers/runSize';
 import {createRandomText, DATABASE_PARAMETERS} from './randomText';
 
 const PRINTABLE_CHARACTERS = Array.from({length: 95}, (_, index) =>

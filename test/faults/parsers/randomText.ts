@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {IS_LONG_RUN, SEED} from '../support/runSize';
+import {IS_LONG_RUN, SEED} from '../../helpers/runSize';
 
 export const PURE_PARAMETERS = {seed: SEED, numRuns: IS_LONG_RUN ? 200_000 : 2_000};
 export const DATABASE_PARAMETERS = {seed: SEED, numRuns: IS_LONG_RUN ? 10_000 : 200};

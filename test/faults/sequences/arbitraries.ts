@@ -1,18 +1,4 @@
 import fc from 'fast-check';
-import type {Write} from './canteenModel';
-
-export interface Step {
-  /** Started together, without waiting for each other. */
-  writes: Write[];
-  /** Runs at the same time as `writes`. */
-  task: 'none' | 'backup' | 'restore' | 'undo';
-  /** `writes` start at this storage operation of `task`, or after its last one. */
-  startIndex: number;
-  /** Selects the backup to restore, modulo the number of backups. */
-  backupIndex: number;
-  /** Moves the wall clock before the step, in either direction. */
-  clockShiftHours: number;
-}
 
 /** Few rows and round amounts make conflicts, exact balances and empty stock frequent. */
 export const ROW_COUNT = 3;
@@ -59,13 +45,18 @@ const otherWrite = fc.oneof(
 );
 
 const step = fc.record({
+  // Started together, without waiting for each other.
   writes: fc.array(fc.oneof(sale, otherWrite), {minLength: 1, maxLength: 6}),
+  // Runs at the same time as `writes`.
   task: fc.oneof(
     {weight: 4, arbitrary: fc.constant('none')},
     {weight: 1, arbitrary: fc.constantFrom('backup', 'restore', 'undo')},
   ),
+  // `writes` start at this storage operation of `task`, or after its last one.
   startIndex: fc.noBias(fc.nat(130)),
+  // Selects the backup to restore, modulo the number of backups.
   backupIndex: fc.nat(9),
+  // Moves the wall clock before the step, in either direction.
   clockShiftHours: fc.constantFrom(0, 0, 1, 14, -1, -24),
 });
 

@@ -1,18 +1,18 @@
 import fc from 'fast-check';
 import {DomainError, StorageError} from '../../../src/models/errors';
 import {findPreviousData, readInactiveDirectory} from '../../../src/services/backup/inactiveData';
-import {interceptOperations} from '../../helpers/backup/interceptOperations';
 import {
   exportBackup,
   launchInstall,
   restoreArchive,
   undoRestore,
 } from '../../helpers/backup/testInstall';
+import {withDeviceCopy} from '../../helpers/device';
 import {createTestProduct, createTestSchool, createTestStudent} from '../../helpers/factories';
 import {findInvariantViolations} from '../../helpers/findInvariantViolations';
-import {withDeviceCopy} from '../support/device';
-import {setUpDeviceTemplate} from '../support/deviceTemplate';
-import {IS_LONG_RUN, printLongRunCounts, SEED, TIMEOUT_MILLISECONDS} from '../support/runSize';
+import {interceptOperations} from '../../helpers/interceptOperations';
+import {IS_LONG_RUN, printLongRunCounts, SEED, TIMEOUT_MILLISECONDS} from '../../helpers/runSize';
+import {setUpDeviceTemplate} from '../deviceTemplate';
 import {ROW_COUNT, stepSequence} from './arbitraries';
 import {performWrite, readModel} from './canteenApp';
 import {applyWrite} from './canteenModel';
@@ -46,7 +46,11 @@ async function runConcurrently(session, step, task) {
       step.writes.map(write => performWrite(context, write, session.model)),
     ));
   let operationCount = 0;
-  session.onOperation = () => operationCount++ === step.startIndex && startWrites();
+  session.onOperation = () => {
+    if (operationCount++ === step.startIndex) {
+      startWrites();
+    }
+  };
   const result = await task();
   return {result, outcomes: await startWrites()};
 }

@@ -1,10 +1,10 @@
 import fs from 'node:fs';
 import {getRequiredRow, type Db} from '../../../src/database/db';
 import type {StorageFailure} from '../../../src/models/errors';
-import {IS_LONG_RUN} from '../support/runSize';
+import {IS_LONG_RUN} from '../../helpers/runSize';
 import type {WriteContext} from './writeCases';
 
-export interface FaultTarget extends WriteContext {
+interface FaultTarget extends WriteContext {
   /** Called before each SQL statement. Throwing from it fails the statement. */
   onStatement: jest.Mock;
 }
@@ -24,7 +24,7 @@ const UNLIMITED_PAGE_COUNT = 2 ** 30;
 /** A commit makes two file writes per page. An odd stride fails both kinds. */
 const FILE_WRITE_STRIDE = IS_LONG_RUN ? 1 : 7;
 
-function failStatements({onStatement}: FaultTarget, isFailing: (index: number) => boolean) {
+function failStatementsByIndex({onStatement}: FaultTarget, isFailing: (index: number) => boolean) {
   onStatement.mockClear().mockImplementation(() => {
     if (isFailing(onStatement.mock.calls.length - 1)) {
       throw new Error('disk I/O error');
@@ -83,12 +83,12 @@ export const FAULTS: Fault[] = [
   {
     name: 'each statement fails',
     failure: 'io',
-    inject: async (target, index) => failStatements(target, current => current === index),
+    inject: async (target, index) => failStatementsByIndex(target, current => current === index),
   },
   {
     name: 'each statement fails, and so does the ROLLBACK',
     failure: 'io',
-    inject: async (target, index) => failStatements(target, current => current >= index),
+    inject: async (target, index) => failStatementsByIndex(target, current => current >= index),
   },
   {
     name: 'the file system stops accepting writes during the commit',

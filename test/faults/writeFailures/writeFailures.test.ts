@@ -7,12 +7,12 @@ import {topUpBalance} from '../../../src/services/balanceService';
 import {getPreferences} from '../../../src/services/preferenceService';
 import {openDeviceDb} from '../../../src/services/storage/deviceDb';
 import {getDatabasePath, listDataDirectories} from '../../../src/services/storage/storageLayout';
-import {interceptOperations} from '../../helpers/backup/interceptOperations';
 import {dumpData} from '../../helpers/backup/testInstall';
+import {withDeviceCopy} from '../../helpers/device';
 import {findInvariantViolations} from '../../helpers/findInvariantViolations';
-import {withDeviceCopy} from '../support/device';
-import {setUpDeviceTemplate} from '../support/deviceTemplate';
-import {printLongRunCounts} from '../support/runSize';
+import {interceptOperations} from '../../helpers/interceptOperations';
+import {printLongRunCounts} from '../../helpers/runSize';
+import {setUpDeviceTemplate} from '../deviceTemplate';
 import {FAULTS} from './faults';
 import {seedWriteCases, WRITE_CASES} from './writeCases';
 

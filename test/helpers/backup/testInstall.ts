@@ -1,4 +1,4 @@
-import {cpSync, readdirSync, readFileSync} from 'node:fs';
+import {readdirSync, readFileSync} from 'node:fs';
 import {DEMO_PASSWORD, OTHER_PASSWORD} from '../../../dev/demoPassword';
 import {applyRestore, type RestoreDependencies} from '../../../src/services/backup/applyRestore';
 import {createBackup, type Backup} from '../../../src/services/backup/createBackup';
@@ -10,7 +10,8 @@ import type {ServiceContext} from '../../../src/services/serviceContext';
 import {createDataStore} from '../../../src/services/storage/dataStore';
 import {openDeviceDb} from '../../../src/services/storage/deviceDb';
 import {getRootDirectory} from '../../../src/services/storage/storageLayout';
-import {createTestServices, type TestServices} from '../createTestContext';
+import {copyDevice, createTestServices} from '../createTestContext';
+import {getReadyContext, type TestServices} from '../device';
 import {createTestSale} from '../factories';
 import {readAllTables} from '../readAllTables';
 import {seedSmallSchool} from './seedSmallSchool';
@@ -33,11 +34,7 @@ export async function launchInstall(platform = createTestServices()): Promise<Te
     store,
     passwordGuard,
     get context() {
-      const state = store.getState();
-      if (state.status !== 'ready') {
-        throw new Error(`Expected status "ready" but received ${JSON.stringify(state)}`);
-      }
-      return state.context;
+      return getReadyContext(store);
     },
   };
 }
@@ -55,13 +52,6 @@ export async function createOtherSchoolInstall(): Promise<TestInstall> {
     seedSmallSchool(context, {name: 'Pondok Darussalam', password: OTHER_PASSWORD}),
   );
   return install;
-}
-
-/** Copies the files as they are now, WAL included, as a killed process leaves them. */
-export function copyDevice(platform: TestServices): TestServices {
-  const copy = createTestServices();
-  cpSync(platform.rootDirectory, copy.rootDirectory, {recursive: true});
-  return copy;
 }
 
 export function restartInstall({platform}: TestInstall): Promise<TestInstall> {
@@ -101,9 +91,4 @@ export async function dumpData({db, dataDirectory}: Pick<ServiceContext, 'db' | 
 /** Lists the data and staging directories. */
 export function listStorageDirectories({platform}: TestInstall): string[] {
   return readdirSync(getRootDirectory(platform.files)).filter(name => !name.startsWith('device'));
-}
-
-export function listExportedFiles({platform}: TestInstall): string[] {
-  const paths = readdirSync(platform.files.cacheDirectory, {recursive: true, encoding: 'utf8'});
-  return paths.filter(path => path.endsWith('.zip'));
 }

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {listProducts} from '../../src/services/productService';
-import {createTestProduct} from './factories';
+import {listProducts} from '../../../src/services/productService';
+import {createTestProduct} from '../factories';
 import {renderApp} from './renderApp';
 
 it('opens the tabs on an install with a school', async () => {

@@ -1,12 +1,14 @@
-import {act, fireEvent, render, screen, userEvent} from '@testing-library/react-native';
-import {cpSync} from 'node:fs';
+import {act, fireEventAsync, render, screen} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
-import {createInstallData, withInstallData} from '../../dev/installData';
-import {App} from '../../src/App';
-import {createTestServices, type TestServices} from './createTestContext';
+import {createInstallData} from '../../../dev/installData';
+import {App} from '../../../src/App';
+import {copyDevice} from '../createTestContext';
+import {withDeviceData} from '../device';
+import {createTestSchool} from '../factories';
+import {interceptSqlite} from '../interceptOperations';
+import type {Seed} from '../seed';
+import {createStatementFaults} from './createStatementFaults';
 import {createTestPlatform, type TestPlatform} from './createTestPlatform';
-import {createTestSchool} from './factories';
-import type {Seed} from './seed';
 
 const PHONE_SIZE = {width: 360, height: 800};
 
@@ -17,16 +19,11 @@ interface RenderAppOptions<Seeded> {
   seed?: Seed<Seeded>;
   /** For a platform whose mocks or options differ from the defaults at launch. */
   platform?: TestPlatform;
-  windowSize?: {width: number; height: number};
 }
 
-function setWindowSize(size: {width: number; height: number}): void {
+function setWindowSize(size: typeof PHONE_SIZE): void {
   const metrics = {...size, scale: 2, fontScale: 1};
   Dimensions.set({window: metrics, screen: metrics});
-}
-
-function withData<Result>(services: TestServices, callback: Seed<Result>): Promise<Result> {
-  return withInstallData(services, context => callback({...context, clock: services.clock}));
 }
 
 /** Waits for a scanner view, then reports `code` to the topmost one once. */
@@ -37,7 +34,7 @@ async function scanCode(code: string): Promise<void> {
 
 /** Chooses `day` (`YYYY-MM-DD`) in the open date picker. */
 async function pickDate(day: string): Promise<void> {
-  fireEvent(await screen.findByTestId('date-picker'), 'select', day);
+  await fireEventAsync(await screen.findByTestId('date-picker'), 'select', day);
 }
 
 /** Renders the real app on a new install. It is still loading, so query with `findBy` first. */
@@ -45,33 +42,33 @@ export async function renderApp<Seeded = undefined>({
   scenario = 'school',
   seed,
   platform = createTestPlatform(),
-  windowSize = PHONE_SIZE,
 }: RenderAppOptions<Seeded> = {}) {
   if (scenario === 'school') {
     await createInstallData(platform, createTestSchool);
   }
-  const seeded = (seed && (await withData(platform, seed))) as Seeded;
-  setWindowSize(windowSize);
-  render(<App platform={platform} />);
+  const seeded = (seed && (await withDeviceData(platform, seed))) as Seeded;
+  const {onOperation, failStatements, pauseStatements} = createStatementFaults();
+  const appPlatform = {...platform, sqlite: interceptSqlite(platform.sqlite, onOperation)};
+  setWindowSize(PHONE_SIZE);
+  render(<App platform={appPlatform} />);
 
   return {
     platform,
     seeded,
-    user: userEvent.setup(),
+    failStatements,
+    pauseStatements,
     scanCode,
     pickDate,
-    resizeWindow: (size: typeof windowSize) => act(async () => setWindowSize(size)),
+    resizeWindow: (size: typeof PHONE_SIZE) => act(async () => setWindowSize(size)),
     /** Runs `callback` on a copy of the install's current data. */
     readData<Result>(callback: Seed<Result>): Promise<Result> {
-      const copy = createTestServices();
-      cpSync(platform.rootDirectory, copy.rootDirectory, {recursive: true});
-      return withData({...copy, clock: platform.clock}, callback);
+      return withDeviceData({...copyDevice(platform), clock: platform.clock}, callback);
     },
     /** Ends the app and starts it again on the same data. */
     async restart(): Promise<void> {
       await screen.unmountAsync();
       platform.sqlite.closeConnections();
-      render(<App platform={platform} />);
+      render(<App platform={appPlatform} />);
     },
   };
 }

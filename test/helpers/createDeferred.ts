@@ -1,0 +1,6 @@
+/** Stands in for `Promise.withResolvers`, which Node 20 lacks. */
+export function createDeferred() {
+  let resolve = () => {};
+  const promise = new Promise<void>(resolvePromise => (resolve = resolvePromise));
+  return {promise, resolve};
+}
