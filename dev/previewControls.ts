@@ -10,7 +10,6 @@ export type Fault = {
 interface PreviewControls {
   isScannerOpen(): boolean;
   scanCode(code: string): void;
-  setCameraPermission(isGranted: boolean): void;
   injectFault(fault: Fault): void;
   /** Calls that hang proceed. */
   clearFaults(): void;

@@ -5,7 +5,7 @@ import {createPreviewPlatform} from './createPreviewPlatform';
 import {clearFaults, injectFault} from './faults';
 import {options} from './options';
 import {callServer, getPendingCallCount, onDisplaced} from './serverClient';
-import {deviceEvents, setCameraPermission} from './standIns/device';
+import {deviceEvents} from './standIns/device';
 import {ScannerControls} from './standIns/ScannerControls';
 import {isScannerOpen, scanCode} from './standIns/scannerStore';
 
@@ -39,7 +39,6 @@ async function startApp(): Promise<void> {
 window.previewControls = {
   isScannerOpen,
   scanCode,
-  setCameraPermission,
   injectFault,
   clearFaults,
   getPendingCallCount,

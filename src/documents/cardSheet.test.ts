@@ -1,20 +1,18 @@
-import {randomBytes} from 'node:crypto';
-import {
-  buildDocumentContext,
-  createLogoDataUri,
-  findMisplacedText,
-  printAndReadPages,
-  printDocument,
-} from '../../test/pdf/documentFixtures';
+import {createHash} from 'node:crypto';
+import {buildDocumentContext, createLogoDataUri} from '../../test/pdf/documentFixtures';
+import {findMisplacedText} from '../../test/pdf/findMisplacedText';
+import {printAndReadPages, printDocument} from '../../test/pdf/printDocument';
 import {PIXELS_PER_MILLIMETRE, rasterizePdf} from '../../test/pdf/readPdf';
 import {scanCardSheets} from '../../test/pdf/scanCardSheets';
 import type {CardHolder} from './cardLayout';
 import {buildCardSheets, renderCardPage, type PrintableCard} from './cardSheet';
 
 function buildCard(overrides: Partial<CardHolder> = {}, payloadByteCount = 55): PrintableCard {
+  // Arbitrary bytes, like a ciphertext, but the same in every run.
+  const bytes = createHash('shake256', {outputLength: payloadByteCount}).digest();
   return {
     student: {name: 'Ahmad Fauzi', studentNo: '240117', className: '8A', ...overrides},
-    payload: `KP1.${randomBytes(payloadByteCount).toString('base64url')}`,
+    payload: `KP1.${bytes.toString('base64url')}`,
   };
 }
 

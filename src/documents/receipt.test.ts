@@ -3,9 +3,9 @@ import {
   buildDocumentContext,
   buildSaleDetail,
   buildSaleItem,
-  findMisplacedText,
-  printAndReadPages,
 } from '../../test/pdf/documentFixtures';
+import {findMisplacedText} from '../../test/pdf/findMisplacedText';
+import {printAndReadPages} from '../../test/pdf/printDocument';
 import {buildReceipt} from './receipt';
 
 function printReceipt(sale = buildSaleDetail(), context = buildDocumentContext()) {

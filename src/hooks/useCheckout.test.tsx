@@ -36,7 +36,7 @@ test('Back during the write still leads to the receipt', async () => {
   expect(await screen.findByText('Payment received')).toBeOnTheScreen();
 });
 
-test('a full disk shows the cause, records nothing and keeps the cart', async () => {
+test('a full disk shows the cause and records nothing', async () => {
   const {failStatements, readData} = await renderCashPayment(3);
   failStatements('COMMIT');
 
@@ -44,7 +44,16 @@ test('a full disk shows the cause, records nothing and keeps the cart', async ()
 
   expect(await screen.findByText(/^Device storage is full/)).toBeOnTheScreen();
   expect(await readData(countSales)).toBe(0);
+});
+
+test('the cart is kept after a full disk', async () => {
+  const {failStatements} = await renderCashPayment(3);
+  failStatements('COMMIT');
+  await pressButton('Confirm payment');
+  await screen.findByText(/^Device storage is full/);
+
   await pressButton('Back');
+
   expect(await findCartSummary('3 items, Rp12,000')).toBeOnTheScreen();
 });
 

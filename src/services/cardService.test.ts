@@ -86,10 +86,15 @@ describe('resolveCard', () => {
     }
   });
 
-  it('rejects a replaced card and accepts its replacement', async () => {
-    const updated = await replaceLostCard(context, student.id);
+  it('rejects a replaced card', async () => {
+    await replaceLostCard(context, student.id);
 
     await expect(resolveCard(context, payload)).rejects.toThrow(ReplacedCardError);
+  });
+
+  it('accepts the replacement of a lost card', async () => {
+    const updated = await replaceLostCard(context, student.id);
+
     expect(await resolveCard(context, await createTestCard(context, updated))).toEqual(updated);
   });
 

@@ -70,17 +70,18 @@ const OPERATIONS = {
   'the monthly report': ({db}) => getMonthlyReport(db, '2027-01'),
   'the filter totals': ({db}) => Promise.all(FILTERS.map(filter => getFilterTotals(db, filter))),
   'a sale detail': ({db}) => getSaleDetail(db, sale.id),
-  'a sale': async traced => {
+  'a sale': async tracedContext => {
     // The plan of an INSERT into Sale lists a scan of child tables, which SQLite runs only while a
     // foreign key violation is outstanding. This leaves the steps that every sale runs.
     await context.db.run('PRAGMA foreign_keys = OFF');
-    await createTestSale(traced, {items: [{product}], student});
+    await createTestSale(tracedContext, {items: [{product}], student});
   },
-  'a top-up': traced => topUpBalance(traced, {studentId: student.id, amount: 1_000, note: null}),
-  'a product deletion': async traced =>
-    deleteOrDeactivateProduct(traced, (await createTestProduct(context)).id),
-  'a student deletion': async traced =>
-    deleteOrDeactivateStudent(traced, (await createTestStudent(context)).id),
+  'a top-up': tracedContext =>
+    topUpBalance(tracedContext, {studentId: student.id, amount: 1_000, note: null}),
+  'a product deletion': async tracedContext =>
+    deleteOrDeactivateProduct(tracedContext, (await createTestProduct(context)).id),
+  'a student deletion': async tracedContext =>
+    deleteOrDeactivateStudent(tracedContext, (await createTestStudent(context)).id),
 };
 
 it.each(Object.entries(OPERATIONS))('scans no history table for %s', async (_, operation) => {

@@ -15,6 +15,8 @@ import {CashierDriver} from './drivers/cashier';
 import {DashboardDriver} from './drivers/dashboard';
 import {ReceiptDriver} from './drivers/receipt';
 import {sellForCash} from './drivers/sellForCash';
+import type {TFunction} from 'i18next';
+import type {AppDriver} from './support/appDriver';
 import {expect, test} from './support/fixtures';
 
 async function seedCanteen(context: ServiceContext) {
@@ -22,6 +24,19 @@ async function seedCanteen(context: ServiceContext) {
   await createTestSale(context, {items: [{product}]});
   const student = await createTestStudent(context, {balance: 20_000});
   return {student, card: await createTestCard(context, student)};
+}
+
+/** Starts on the Dashboard, with a locked session. */
+async function backUpAndRestore(app: AppDriver<unknown>, t: TFunction): Promise<void> {
+  const backup = new BackupDriver(app, t);
+  await backup.unlockAndOpen();
+  const {path} = await backup.downloadBackup();
+  await new DashboardDriver(app.page, t).openArea('backup');
+  await backup.openRestore();
+  await backup.chooseFile(path);
+  await backup.fillCurrentPassword(DEMO_PASSWORD);
+  await backup.confirmRestore('backup');
+  await app.page.getByText('Backup restored').waitFor();
 }
 
 test('acceptance 9: a restore removes the sale made after the backup', async ({
@@ -96,27 +111,25 @@ test('an old card pays on a new device after a restore', async ({openApp, t}) =>
   expect(student.balance).toBe(16_000);
 });
 
-test('a restore empties the cart and locks the admin session', async ({openApp, page, t}) => {
-  const backup = new BackupDriver(await openApp({seed: seedCanteen}), t);
+test('a restore empties the cart', async ({openApp, page, t}) => {
+  const app = await openApp({seed: seedCanteen});
   const cashier = new CashierDriver(page, t);
-  const dashboard = new DashboardDriver(page, t);
   await cashier.open();
   await cashier.addProduct('Teh Botol');
   await expect(cashier.getCartSummary()).toBeVisible();
-  await dashboard.open();
-  await backup.unlockAndOpen();
-  const {path} = await backup.downloadBackup();
+  await new DashboardDriver(page, t).open();
 
-  await dashboard.openArea('backup');
-  await backup.openRestore();
-  await backup.chooseFile(path);
-  await backup.fillCurrentPassword(DEMO_PASSWORD);
-  await backup.confirmRestore('backup');
+  await backUpAndRestore(app, t);
 
   await cashier.open();
   await expect(cashier.getTile('Teh Botol')).toBeVisible();
   await expect(cashier.getCartSummary()).toBeHidden();
-  await dashboard.open();
-  await dashboard.openArea('backup');
+});
+
+test('a restore locks the admin session', async ({openApp, page, t}) => {
+  await backUpAndRestore(await openApp({seed: seedCanteen}), t);
+
+  await new DashboardDriver(page, t).openArea('backup');
+
   await expect(page.getByText(t('auth.heading'))).toBeVisible();
 });

@@ -11,8 +11,8 @@ import {expect, test} from './support/fixtures';
 async function seedClass(context: ServiceContext): Promise<Student[]> {
   await createTestStudent(context, {name: 'Siti Aminah', className: '7B'});
   const students = [];
-  for (let number = 1; number <= 15; number++) {
-    students.push(await createTestStudent(context, {name: `Santri ${number}`, className: '8A'}));
+  for (let index = 1; index <= 15; index++) {
+    students.push(await createTestStudent(context, {name: `Santri ${index}`, className: '8A'}));
   }
   return students;
 }

@@ -1,11 +1,9 @@
 import sharp from 'sharp';
-import type {DocumentContext, PdfDocument} from '../../src/documents/pdfDocument';
+import type {DocumentContext} from '../../src/documents/pdfDocument';
 import {createI18n} from '../../src/i18n/createI18n';
 import type {SaleDetail, SaleItem} from '../../src/models/entities';
 import type {Language} from '../../src/models/preferences';
 import {createFormatter} from '../../src/utils/format';
-import {createTestServices} from '../helpers/createTestContext';
-import {readPdfPages, type PdfPage} from './readPdf';
 
 export function buildDocumentContext({
   language = 'en',
@@ -49,31 +47,4 @@ export function buildBalanceSaleDetail(): SaleDetail {
     method: 'balance',
     payment: {method: 'balance', student, balanceAfter: 69_000},
   });
-}
-
-/** Returns the path of a real PDF, which is deleted after the test. */
-export async function printDocument(document: PdfDocument): Promise<string> {
-  return (await createTestServices().pdf.renderPdf(document)).path;
-}
-
-export async function printAndReadPages(document: PdfDocument): Promise<PdfPage[]> {
-  return readPdfPages(await printDocument(document));
-}
-
-/** Returns the text runs that leave the paper or collide with another run on their line. */
-export function findMisplacedText({width, height, textRuns}: PdfPage): string[] {
-  return textRuns
-    .filter(
-      run =>
-        run.left < 0 ||
-        run.right > width ||
-        run.baseline > height ||
-        textRuns.some(
-          other =>
-            Math.abs(other.baseline - run.baseline) < 1 &&
-            other.left > run.left &&
-            other.left < run.right - 0.1,
-        ),
-    )
-    .map(run => run.text);
 }

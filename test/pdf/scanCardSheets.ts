@@ -13,15 +13,21 @@ export interface ScannedCard {
   payload: string;
 }
 
-type InkTest = (position: number, depth: number) => boolean;
+type PixelTest = (position: number, depth: number) => boolean;
 
 /** Returns the center, in pixels, of each cut mark along one edge of the paper. */
-function findCutMarks(edgeLength: number, hasInk: InkTest): number[] {
+function findCutMarks(edgeLength: number, hasInk: PixelTest): number[] {
   const positions = Array.from({length: edgeLength}, (_, position) => position);
-  const firstInkDepth = positions.findIndex(depth => positions.some(at => hasInk(at, depth)));
+  const firstInkDepth = positions.findIndex(depth =>
+    positions.some(position => hasInk(position, depth)),
+  );
   const depth = firstInkDepth + SCAN_INSET_PIXELS;
-  const starts = positions.filter(at => hasInk(at, depth) && !hasInk(at - 1, depth));
-  const ends = positions.filter(at => hasInk(at, depth) && !hasInk(at + 1, depth));
+  const starts = positions.filter(
+    position => hasInk(position, depth) && !hasInk(position - 1, depth),
+  );
+  const ends = positions.filter(
+    position => hasInk(position, depth) && !hasInk(position + 1, depth),
+  );
   return starts.map((start, index) => (start + ends[index]) / 2);
 }
 

@@ -1,8 +1,6 @@
-import {
-  buildDocumentContext,
-  findMisplacedText,
-  printAndReadPages,
-} from '../../../test/pdf/documentFixtures';
+import {buildDocumentContext} from '../../../test/pdf/documentFixtures';
+import {findMisplacedText} from '../../../test/pdf/findMisplacedText';
+import {printAndReadPages} from '../../../test/pdf/printDocument';
 import type {PdfPage} from '../../../test/pdf/readPdf';
 import {buildDailyReport, buildMonthlyReport} from '../../../test/pdf/reportFixtures';
 import {buildReport, type SalesReport} from './report';

@@ -27,8 +27,8 @@ it('treats a missing path as deleted', async () => {
 
 it('converts directory items to JSON values', async () => {
   readDir.mockResolvedValue([
-    {name: 'images', size: 64, mtime: new Date(), isDirectory: () => true},
-    {name: 'canteen.db', size: 4096, mtime: new Date(), isDirectory: () => false},
+    {name: 'images', size: 64, mtime: new Date(0), isDirectory: () => true},
+    {name: 'canteen.db', size: 4096, mtime: new Date(0), isDirectory: () => false},
   ]);
 
   expect(await files.listDirectory('/documents')).toEqual([

@@ -33,14 +33,14 @@ async function seedCards(context: ServiceContext) {
 }
 
 /** The total is Rp4,000. */
-async function openBalancePayment(platform = createTestPlatform()) {
+async function renderBalancePayment(platform = createTestPlatform()) {
   const app = await renderCashier(seedCards, platform);
   await addProduct('Teh Botol');
   await pressButton('Student Balance');
   return app;
 }
 
-async function typeStudentNumber(studentNo: string, password: string): Promise<void> {
+async function submitStudentNumber(studentNo: string, password: string): Promise<void> {
   await pressButton('Type student number');
   await fillField('Student number', studentNo);
   await fillField('Admin password', password);
@@ -48,7 +48,7 @@ async function typeStudentNumber(studentNo: string, password: string): Promise<v
 }
 
 test('a card shows the student and the balance after the sale', async () => {
-  const {scanCode, seeded} = await openBalancePayment();
+  const {scanCode, seeded} = await renderBalancePayment();
 
   await scanCode(seeded.cards.valid);
 
@@ -58,7 +58,7 @@ test('a card shows the student and the balance after the sale', async () => {
 });
 
 test('Charge pressed twice at once charges once', async () => {
-  const {scanCode, seeded, readData} = await openBalancePayment();
+  const {scanCode, seeded, readData} = await renderBalancePayment();
   await scanCode(seeded.cards.valid);
 
   await pressButtonTwice('Charge Rp4,000');
@@ -69,7 +69,7 @@ test('Charge pressed twice at once charges once', async () => {
 });
 
 test('of two cards in view, only the first is taken', async () => {
-  const {seeded} = await openBalancePayment();
+  const {seeded} = await renderBalancePayment();
   const {onReadCode} = (await screen.findByTestId('scanner-view')).props;
 
   await act(async () => {
@@ -87,7 +87,7 @@ test.each([
   ['inactive', 'Dewi is inactive'],
   ['underfunded', 'Insufficient balance'],
 ] as const)('the %s card is refused with "%s", and the cart is kept', async (kind, message) => {
-  const {scanCode, seeded} = await openBalancePayment();
+  const {scanCode, seeded} = await renderBalancePayment();
 
   await scanCode(seeded.cards[kind]);
 
@@ -98,7 +98,7 @@ test.each([
 });
 
 test('a balance that fell after the scan is refused with the current shortfall', async () => {
-  const {scanCode, seeded, connection} = await openBalancePayment();
+  const {scanCode, seeded, connection} = await renderBalancePayment();
   await scanCode(seeded.cards.valid);
   await screen.findByText('Ahmad Fauzi');
   await connection.execute('UPDATE Student SET balance = 1000', []);
@@ -109,7 +109,7 @@ test('a balance that fell after the scan is refused with the current shortfall',
 });
 
 test('a refused card can be followed by cash', async () => {
-  const {scanCode, seeded} = await openBalancePayment();
+  const {scanCode, seeded} = await renderBalancePayment();
   await scanCode(seeded.cards.underfunded);
 
   await pressButton('Pay with cash');
@@ -117,11 +117,19 @@ test('a refused card can be followed by cash', async () => {
   expect(await screen.findByLabelText('Received')).toHaveDisplayValue('Rp4,000');
 });
 
-test('without the camera, a typed student number pays and leaves the admin locked', async () => {
-  await openBalancePayment(createTestPlatform({isCameraPermitted: false}));
+test('without the camera, a typed student number pays', async () => {
+  await renderBalancePayment(createTestPlatform({isCameraPermitted: false}));
   await screen.findByText('Camera access is off');
 
-  await typeStudentNumber('240001', DEMO_PASSWORD);
+  await submitStudentNumber('240001', DEMO_PASSWORD);
+  await pressButton('Charge Rp4,000');
+
+  expect(await screen.findByText('Payment received')).toBeOnTheScreen();
+});
+
+test('the password for a typed student number leaves the admin session locked', async () => {
+  await renderBalancePayment();
+  await submitStudentNumber('240001', DEMO_PASSWORD);
   await pressButton('Charge Rp4,000');
   await pressButton('New sale');
 
@@ -133,9 +141,9 @@ test.each([
   ['a wrong password', '240001', `${DEMO_PASSWORD}x`, 'Wrong password. 4 tries left.'],
   ['an unknown number', '190077', DEMO_PASSWORD, 'No student has this number'],
 ])('%s finds no student', async (_description, studentNo, password, message) => {
-  await openBalancePayment();
+  await renderBalancePayment();
 
-  await typeStudentNumber(studentNo, password);
+  await submitStudentNumber(studentNo, password);
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(screen.queryByText('Ahmad Fauzi')).not.toBeOnTheScreen();

@@ -11,7 +11,7 @@ import {renderApp} from '../../../test/helpers/screens/renderApp';
 const RECEIPT_NO_PATTERN = /\d{8}-\d{4}$/;
 const TODAY_RECEIPTS = ['20270110-0003', '20270110-0002', '20270110-0001'];
 
-async function openHistory() {
+async function renderHistory() {
   const app = await renderApp({seed: seedThreeDays});
   await openTab('History');
   await screen.findByText('3 transactions');
@@ -30,14 +30,14 @@ async function searchReceipt(text) {
 }
 
 it("lists today's sales with their count and total", async () => {
-  await openHistory();
+  await renderHistory();
 
   await expectReceipts(TODAY_RECEIPTS);
   expect(screen.getByRole('status')).toHaveTextContent('3 transactionsRp26,000');
 });
 
 it('ends a day after 23:59:59 and before 00:00:00', async () => {
-  await openHistory();
+  await renderHistory();
 
   await pressButton('Dates: Today');
   await selectOption('Yesterday');
@@ -46,7 +46,7 @@ it('ends a day after 23:59:59 and before 00:00:00', async () => {
 });
 
 it('filters by a picked date range', async () => {
-  const {pickDate} = await openHistory();
+  const {pickDate} = await renderHistory();
 
   await pressButton('Dates: Today');
   await pressButton('From');
@@ -59,7 +59,7 @@ it('filters by a picked date range', async () => {
 });
 
 it('groups the sales by day', async () => {
-  await openHistory();
+  await renderHistory();
 
   await pressButton('Dates: Today');
   await selectOption('All dates');
@@ -69,7 +69,7 @@ it('groups the sales by day', async () => {
 });
 
 it('filters by payment method', async () => {
-  await openHistory();
+  await renderHistory();
 
   await pressButton('Payment method: All methods');
   await selectOption('Balance');
@@ -79,7 +79,7 @@ it('filters by payment method', async () => {
 });
 
 it('offers every sale when the filters match none', async () => {
-  await openHistory();
+  await renderHistory();
   await pressButton('Dates: Today');
   await selectOption('Last month');
   await pressButton('Payment method: All methods');
@@ -91,7 +91,7 @@ it('offers every sale when the filters match none', async () => {
 });
 
 it('finds a receipt from another day and payment method', async () => {
-  await openHistory();
+  await renderHistory();
   await pressButton('Payment method: All methods');
   await selectOption('Balance');
 
@@ -101,7 +101,7 @@ it('finds a receipt from another day and payment method', async () => {
 });
 
 it('explains the form of a receipt number when a search finds nothing', async () => {
-  await openHistory();
+  await renderHistory();
 
   await searchReceipt('0003');
 
@@ -109,7 +109,7 @@ it('explains the form of a receipt number when a search finds nothing', async ()
 });
 
 it('moves on to the new day at midnight', async () => {
-  const {platform} = await openHistory();
+  const {platform} = await renderHistory();
 
   platform.clock.setTime('2027-01-11T00:00:00+07:00');
 

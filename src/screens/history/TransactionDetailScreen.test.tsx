@@ -12,7 +12,7 @@ import {updateProduct} from '../../services/productService';
 const CASH_RECEIPT_NO = '20270110-0001';
 const BALANCE_RECEIPT_NO = '20270110-0002';
 
-async function openSale(receiptNo, seed = seedThreeDays) {
+async function renderSale(receiptNo, seed = seedThreeDays) {
   const app = await renderApp({seed});
   await openTab('History');
   await pressButton(new RegExp(receiptNo));
@@ -21,7 +21,7 @@ async function openSale(receiptNo, seed = seedThreeDays) {
 }
 
 it('shows an item at its sold name and price after the product changed', async () => {
-  await openSale(CASH_RECEIPT_NO, async context => {
+  await renderSale(CASH_RECEIPT_NO, async context => {
     const product = await createTestProduct(context, {name: 'Teh Botol', price: 4_000, stock: 9});
     await createTestSale(context, {items: [{product, qty: 2}]});
     await updateProduct(context, product.id, buildProductInput({name: 'Teh Kotak', price: 5_000}));
@@ -32,28 +32,28 @@ it('shows an item at its sold name and price after the product changed', async (
 });
 
 it('shows the cash received and the change', async () => {
-  await openSale(CASH_RECEIPT_NO);
+  await renderSale(CASH_RECEIPT_NO);
 
   expect(screen.getByText('Rp10,000')).toBeOnTheScreen();
   expect(screen.getByText('Rp2,000')).toBeOnTheScreen();
 });
 
 it('shows the student and the balance after that sale', async () => {
-  await openSale(BALANCE_RECEIPT_NO);
+  await renderSale(BALANCE_RECEIPT_NO);
 
   expect(screen.getByText('Ahmad Fauzi')).toBeOnTheScreen();
   expect(screen.getByText('Rp38,000')).toBeOnTheScreen();
 });
 
 it('has no control but Back and Reprint, so it leads to no admin screen', async () => {
-  await openSale(BALANCE_RECEIPT_NO);
+  await renderSale(BALANCE_RECEIPT_NO);
 
   const labels = screen.getAllByRole('button').map(button => button.props.accessibilityLabel);
   expect(labels).toEqual(['Back', 'Reprint receipt']);
 });
 
 it('reprints the balance as it was after that sale', async () => {
-  const {platform} = await openSale(BALANCE_RECEIPT_NO);
+  const {platform} = await renderSale(BALANCE_RECEIPT_NO);
 
   await pressButton('Reprint receipt');
 

@@ -4,7 +4,7 @@ import {renderAdminArea} from '../../../test/helpers/screens/adminArea';
 import {pressButton, selectOption} from '../../../test/helpers/screens/controls';
 import {pausePdfRenderer} from '../../../test/helpers/screens/pausePdfRenderer';
 
-async function openReports() {
+async function renderReports() {
   const app = await renderAdminArea('Reports', seedThreeDays);
   await screen.findByText('3 transactions');
   return app;
@@ -21,13 +21,13 @@ function getFigures(label) {
 
 describe('the daily report', () => {
   it('splits turnover into cash and balance', async () => {
-    await openReports();
+    await renderReports();
 
     expect(getFigures('Turnover')).toHaveTextContent(/Rp26,000Cash Rp8,000Balance Rp18,000$/);
   });
 
   it('adds top-ups but not adjustments to the cash received', async () => {
-    await openReports();
+    await renderReports();
 
     expect(getFigures('Top-ups (1)')).toHaveTextContent(/Rp50,000$/);
     expect(getFigures('Balance adjustments (1)')).toHaveTextContent(/−Rp1,500$/);
@@ -35,13 +35,13 @@ describe('the daily report', () => {
   });
 
   it('lists the top products', async () => {
-    await openReports();
+    await renderReports();
 
     expect(getFigures('Teh Botol')).toHaveTextContent(/5 soldRp20,000$/);
   });
 
   it('steps to the previous day', async () => {
-    await openReports();
+    await renderReports();
 
     await pressButton('Previous day');
 
@@ -49,7 +49,7 @@ describe('the daily report', () => {
   });
 
   it('says so when a picked day has no sales', async () => {
-    const {pickDate} = await openReports();
+    const {pickDate} = await renderReports();
 
     await pressButton(/^Choose a date/);
     await pickDate('2027-01-05');
@@ -58,7 +58,7 @@ describe('the daily report', () => {
   });
 
   it('offers no day in the future', async () => {
-    await openReports();
+    await renderReports();
 
     await pressButton(/^Choose a date/);
 
@@ -68,21 +68,21 @@ describe('the daily report', () => {
 });
 
 describe('the monthly report', () => {
-  async function openMonthlyReport() {
-    const app = await openReports();
+  async function renderMonthlyReport() {
+    const app = await renderReports();
     await selectOption('Monthly');
     await screen.findByText('4 transactions');
     return app;
   }
 
   it('offers no month in the future', async () => {
-    await openMonthlyReport();
+    await renderMonthlyReport();
 
     expect(screen.getByRole('button', {name: 'Next month'})).toBeDisabled();
   });
 
   it('steps back across the year end', async () => {
-    await openMonthlyReport();
+    await renderMonthlyReport();
 
     await pressButton('Previous month');
 
@@ -90,7 +90,7 @@ describe('the monthly report', () => {
   });
 
   it('opens the daily report of a day', async () => {
-    await openMonthlyReport();
+    await renderMonthlyReport();
 
     await pressButton('Sat, 9 Jan');
 
@@ -98,7 +98,7 @@ describe('the monthly report', () => {
   });
 
   it('is where Back leads from that day', async () => {
-    await openMonthlyReport();
+    await renderMonthlyReport();
     await pressButton('Sat, 9 Jan');
 
     await pressButton('Back');
@@ -109,7 +109,7 @@ describe('the monthly report', () => {
 
 describe('sharing', () => {
   it('shows progress and blocks a second share while the PDF renders', async () => {
-    const {platform} = await openReports();
+    const {platform} = await renderReports();
     const resumeRenderer = pausePdfRenderer(platform);
 
     await pressButton('Share PDF');
@@ -121,7 +121,7 @@ describe('sharing', () => {
   });
 
   it('shares the PDF on a retry after a failure', async () => {
-    const {platform} = await openReports();
+    const {platform} = await renderReports();
     platform.pdf.renderPdf.mockRejectedValueOnce(new Error('Render failed'));
     await pressButton('Share PDF');
     await screen.findByText('The PDF could not be shared');

@@ -23,7 +23,7 @@ async function seedSale(context) {
 }
 
 /** Backs up a school with one student, applies `change`, and chooses that backup. */
-async function openConfirmation(change = seedSale) {
+async function renderConfirmation(change = seedSale) {
   const app = await renderAdminArea('Backup', async context => {
     await createTestStudent(context);
     const path = await seedBackup(context);
@@ -41,7 +41,7 @@ async function confirmRestore(password = DEMO_PASSWORD, label = REPLACE_LABEL) {
 }
 
 async function restoreAndReopenBackup() {
-  const app = await openConfirmation();
+  const app = await renderConfirmation();
   await confirmRestore();
   await screen.findByText('Backup restored');
   await unlockAdminArea('Backup');
@@ -52,7 +52,7 @@ const readSummary = app => app.readData(({db}) => getDataSummary(db));
 
 describe('confirmation', () => {
   it('compares the data and states what will be removed', async () => {
-    await openConfirmation();
+    await renderConfirmation();
 
     expect(screen.getByLabelText('Sales: Now 1, Backup 0')).toBeOnTheScreen();
     expect(screen.getByText('1 sale will be removed')).toBeOnTheScreen();
@@ -63,7 +63,7 @@ describe('confirmation', () => {
     ['1 replaced card will work again', context => replaceLostCard(context, 1)],
     ['All current cards will stop working', regenerateCardKey],
   ])('warns that %s', async (text, change) => {
-    await openConfirmation(change);
+    await renderConfirmation(change);
 
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
@@ -72,7 +72,7 @@ describe('confirmation', () => {
     ['', 'Enter the password'],
     [OTHER_PASSWORD, 'Wrong password. 4 tries left.'],
   ])('refuses the password "%s" in an unlocked session', async (password, message) => {
-    const app = await openConfirmation();
+    const app = await renderConfirmation();
 
     await confirmRestore(password);
 
@@ -81,7 +81,7 @@ describe('confirmation', () => {
   });
 
   it('reports a failed swap and keeps the data', async () => {
-    const app = await openConfirmation();
+    const app = await renderConfirmation();
     jest.spyOn(app.platform.files, 'movePath').mockRejectedValue(new Error('Injected'));
 
     await confirmRestore();
@@ -91,7 +91,7 @@ describe('confirmation', () => {
   });
 
   it('deletes the staged backup when the admin leaves', async () => {
-    const app = await openConfirmation();
+    const app = await renderConfirmation();
 
     await pressButton('Back');
 

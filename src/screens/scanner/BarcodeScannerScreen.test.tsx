@@ -9,14 +9,14 @@ import {changeAppState} from '../../../test/helpers/screens/changeAppState';
 import {pressButton} from '../../../test/helpers/screens/controls';
 import {createTestPlatform} from '../../../test/helpers/screens/createTestPlatform';
 
-async function openScanner({isCameraPermitted = true} = {}) {
+async function renderScanner({isCameraPermitted = true} = {}) {
   const app = await renderCashier(seedCanteen, createTestPlatform({isCameraPermitted}));
   await pressButton('Scan barcode');
   return app;
 }
 
 test('a barcode held in view for five seconds adds one unit', async () => {
-  const {platform, scanCode} = await openScanner();
+  const {platform, scanCode} = await renderScanner();
 
   for (let elapsedTime = 0; elapsedTime <= 5_000; elapsedTime += 300) {
     await scanCode(TEA_BARCODE);
@@ -28,7 +28,7 @@ test('a barcode held in view for five seconds adds one unit', async () => {
 });
 
 test('a barcode shown again adds another unit to the running total', async () => {
-  const {platform, scanCode} = await openScanner();
+  const {platform, scanCode} = await renderScanner();
   await scanCode(TEA_BARCODE);
 
   platform.clock.advanceTime(1_500);
@@ -38,7 +38,7 @@ test('a barcode shown again adds another unit to the running total', async () =>
 });
 
 test('an unknown barcode shows "Product not found"', async () => {
-  const {scanCode} = await openScanner();
+  const {scanCode} = await renderScanner();
 
   await scanCode('8991234567891');
 
@@ -46,7 +46,7 @@ test('an unknown barcode shows "Product not found"', async () => {
 });
 
 test('a card leads to Balance Payment, and the camera stops', async () => {
-  const {scanCode, seeded} = await openScanner();
+  const {scanCode, seeded} = await renderScanner();
   await scanCode(TEA_BARCODE);
 
   await scanCode(seeded.card);
@@ -56,7 +56,7 @@ test('a card leads to Balance Payment, and the camera stops', async () => {
 });
 
 test('a card with an empty cart shows the balance and offers no charge', async () => {
-  const {scanCode, seeded} = await openScanner();
+  const {scanCode, seeded} = await renderScanner();
 
   await scanCode(seeded.card);
 
@@ -65,7 +65,7 @@ test('a card with an empty cart shows the balance and offers no charge', async (
 });
 
 test('the camera stops in the background, and returns with the torch off', async () => {
-  await openScanner();
+  await renderScanner();
   await pressButton('Turn torch on');
   expect(screen.getByTestId('scanner-view')).toHaveProp('isTorchOn', true);
 
@@ -77,7 +77,7 @@ test('the camera stops in the background, and returns with the torch off', async
 });
 
 test('the camera can be switched to the front', async () => {
-  await openScanner();
+  await renderScanner();
 
   await pressButton('Switch camera');
 
@@ -85,7 +85,7 @@ test('the camera can be switched to the front', async () => {
 });
 
 test('a permission granted in the settings starts the camera on return', async () => {
-  const {platform} = await openScanner({isCameraPermitted: false});
+  const {platform} = await renderScanner({isCameraPermitted: false});
   await pressButton('Open settings');
   expect(platform.camera.openSettings).toHaveBeenCalledTimes(1);
 

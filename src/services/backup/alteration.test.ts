@@ -1,10 +1,8 @@
 import fc from 'fast-check';
 import {readFileSync, writeFileSync} from 'node:fs';
-import {
-  createSchoolInstall,
-  dumpData,
-  exportBackup,
-} from '../../../test/helpers/backup/testInstall';
+import {dumpData} from '../../../test/helpers/backup/inspectInstall';
+import {exportBackup} from '../../../test/helpers/backup/installActions';
+import {createSchoolInstall} from '../../../test/helpers/backup/testInstall';
 import {IS_LONG_RUN, SEED, TIMEOUT_MILLISECONDS} from '../../../test/helpers/runSize';
 import {InvalidBackupError} from './errors';
 import {readInactiveDirectory} from './inactiveData';

@@ -1,15 +1,16 @@
 import {existsSync, writeFileSync} from 'node:fs';
 import {DEMO_PASSWORD, OTHER_PASSWORD} from '../../../dev/demoPassword';
+import {dumpData, listStorageDirectories} from '../../../test/helpers/backup/inspectInstall';
 import {
-  createOtherSchoolInstall,
-  createSchoolInstall,
-  dumpData,
   exportBackup,
-  launchInstall,
-  listStorageDirectories,
   PASSWORDS,
   recordSale,
   restoreArchive,
+} from '../../../test/helpers/backup/installActions';
+import {
+  createOtherSchoolInstall,
+  createSchoolInstall,
+  launchInstall,
 } from '../../../test/helpers/backup/testInstall';
 import {createTestCard, createTestStudent} from '../../../test/helpers/factories';
 import {LockedOutError, UnknownCardError, WrongPasswordError} from '../../models/errors';

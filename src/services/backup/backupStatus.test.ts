@@ -1,8 +1,5 @@
-import {
-  createSchoolInstall,
-  exportBackup,
-  recordSale,
-} from '../../../test/helpers/backup/testInstall';
+import {exportBackup, recordSale} from '../../../test/helpers/backup/installActions';
+import {createSchoolInstall} from '../../../test/helpers/backup/testInstall';
 import {topUpBalance} from '../balanceService';
 import {updateLowStockDefault} from '../schoolService';
 import {getBackupStatus} from './backupStatus';

@@ -1,14 +1,9 @@
 import {createHash} from 'node:crypto';
 import {rmSync, writeFileSync} from 'node:fs';
 import {readArchive} from '../../../test/helpers/backup/editArchive';
-import {
-  createSchoolInstall,
-  dumpData,
-  launchInstall,
-  listStorageDirectories,
-  recordSale,
-  restoreArchive,
-} from '../../../test/helpers/backup/testInstall';
+import {dumpData, listStorageDirectories} from '../../../test/helpers/backup/inspectInstall';
+import {recordSale, restoreArchive} from '../../../test/helpers/backup/installActions';
+import {createSchoolInstall, launchInstall} from '../../../test/helpers/backup/testInstall';
 import {listCachedFiles} from '../../../test/helpers/listCachedFiles';
 import {listReferencedImagePaths} from '../imageService';
 import {getProduct} from '../productService';

@@ -1,14 +1,15 @@
 import {isDeepStrictEqual} from 'node:util';
+import {dumpData, listStorageDirectories} from '../../../test/helpers/backup/inspectInstall';
 import {
-  createSchoolInstall,
-  dumpData,
   exportBackup,
-  launchInstall,
-  listStorageDirectories,
   recordSale,
-  restartInstall,
   restoreArchive,
   undoRestore,
+} from '../../../test/helpers/backup/installActions';
+import {
+  createSchoolInstall,
+  launchInstall,
+  restartInstall,
 } from '../../../test/helpers/backup/testInstall';
 import {copyDevice} from '../../../test/helpers/createTestContext';
 import {interceptOperations} from '../../../test/helpers/interceptOperations';
@@ -18,22 +19,22 @@ import {createBackup} from './createBackup';
 
 jest.setTimeout(TIMEOUT_MILLISECONDS);
 
-let original;
+let originalInstall;
 let archivePath;
 
 // The active data, the previous data and the backup all differ, and a restore deletes a directory.
 beforeEach(async () => {
-  original = await createSchoolInstall();
-  archivePath = (await exportBackup(original)).path;
-  await recordSale(original);
-  await restoreArchive(original, archivePath);
-  await recordSale(original);
-  await recordSale(original);
+  originalInstall = await createSchoolInstall();
+  archivePath = (await exportBackup(originalInstall)).path;
+  await recordSale(originalInstall);
+  await restoreArchive(originalInstall, archivePath);
+  await recordSale(originalInstall);
+  await recordSale(originalInstall);
 });
 
 /** Runs `action` on a copy of the device, and calls `onOperation` before each of its operations. */
 async function runOnCopy(action, onOperation = () => undefined) {
-  const device = copyDevice(original.platform);
+  const device = copyDevice(originalInstall.platform);
   let index = -1;
   let isRunning = false;
   const install = await launchInstall(
@@ -49,7 +50,7 @@ async function runOnCopy(action, onOperation = () => undefined) {
   return {install, isRejected: status === 'rejected', operationCount: index + 1};
 }
 
-function failAt(failedIndex) {
+function createFailureAtIndex(failedIndex) {
   return ({index, operation}) => {
     if (index === failedIndex) {
       throw new Error(`Injected failure at ${operation}`);
@@ -67,7 +68,7 @@ describe.each([
   let operationCount;
 
   beforeEach(async () => {
-    oldData = await dumpData(original.context);
+    oldData = await dumpData(originalInstall.context);
     const run = await runOnCopy(action);
     newData = await dumpData(run.install.context);
     operationCount = run.operationCount;
@@ -76,14 +77,14 @@ describe.each([
 
   it('keeps the old data open when it rejects, and otherwise stores the new, for each failure', async () => {
     for (let index = 0; index < operationCount; index += 1) {
-      const {install, isRejected} = await runOnCopy(action, failAt(index));
-      const restarted = await restartInstall(install);
+      const {install, isRejected} = await runOnCopy(action, createFailureAtIndex(index));
+      const restartedInstall = await restartInstall(install);
 
-      expect(await dumpData(restarted.context)).toEqual(isRejected ? oldData : newData);
+      expect(await dumpData(restartedInstall.context)).toEqual(isRejected ? oldData : newData);
       if (isRejected) {
         expect(await dumpData(install.context)).toEqual(oldData);
       }
-      [install, restarted].forEach(({platform}) => platform.sqlite.closeConnections());
+      [install, restartedInstall].forEach(({platform}) => platform.sqlite.closeConnections());
     }
   });
 
@@ -107,10 +108,10 @@ describe.each([
 it('leaves no file of a backup that failed, for each failure', async () => {
   const action = ({platform, context}) => createBackup(platform, context);
   const {operationCount} = await runOnCopy(action);
-  const earlierExportCount = listCachedFiles(original.platform.files, '.zip').length;
+  const earlierExportCount = listCachedFiles(originalInstall.platform.files, '.zip').length;
 
   for (let index = 0; index < operationCount; index += 1) {
-    const {install, isRejected} = await runOnCopy(action, failAt(index));
+    const {install, isRejected} = await runOnCopy(action, createFailureAtIndex(index));
 
     expect(listCachedFiles(install.platform.files, '.zip')).toHaveLength(
       earlierExportCount + (isRejected ? 0 : 1),

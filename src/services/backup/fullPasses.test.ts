@@ -1,9 +1,5 @@
-import {
-  createSchoolInstall,
-  exportBackup,
-  launchInstall,
-  restoreArchive,
-} from '../../../test/helpers/backup/testInstall';
+import {exportBackup, restoreArchive} from '../../../test/helpers/backup/installActions';
+import {createSchoolInstall, launchInstall} from '../../../test/helpers/backup/testInstall';
 import {copyDevice} from '../../../test/helpers/createTestContext';
 import {interceptOperations} from '../../../test/helpers/interceptOperations';
 

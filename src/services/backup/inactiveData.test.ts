@@ -1,14 +1,13 @@
 import {writeFileSync} from 'node:fs';
 import {DEMO_PASSWORD, OTHER_PASSWORD} from '../../../dev/demoPassword';
+import {dumpData, listStorageDirectories} from '../../../test/helpers/backup/inspectInstall';
 import {
-  createSchoolInstall,
-  dumpData,
   exportBackup,
-  listStorageDirectories,
   recordSale,
   restoreArchive,
   undoRestore,
-} from '../../../test/helpers/backup/testInstall';
+} from '../../../test/helpers/backup/installActions';
+import {createSchoolInstall} from '../../../test/helpers/backup/testInstall';
 import {changePassword, getPasswordCredentials} from '../passwordService';
 import {getDatabasePath, getRootDirectory} from '../storage/storageLayout';
 import {findPreviousData} from './inactiveData';

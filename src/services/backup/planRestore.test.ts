@@ -1,12 +1,14 @@
 import {copyFileSync, existsSync, mkdirSync} from 'node:fs';
+import {listStorageDirectories} from '../../../test/helpers/backup/inspectInstall';
+import {
+  exportBackup,
+  recordSale,
+  restoreArchive,
+} from '../../../test/helpers/backup/installActions';
 import {
   createOtherSchoolInstall,
   createSchoolInstall,
-  exportBackup,
   launchInstall,
-  listStorageDirectories,
-  recordSale,
-  restoreArchive,
 } from '../../../test/helpers/backup/testInstall';
 import {createTestStudent} from '../../../test/helpers/factories';
 import {topUpBalance} from '../balanceService';

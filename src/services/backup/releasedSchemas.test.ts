@@ -1,6 +1,7 @@
 import {spawnSync} from 'node:child_process';
 import {readdirSync} from 'node:fs';
-import {launchInstall, restoreArchive} from '../../../test/helpers/backup/testInstall';
+import {restoreArchive} from '../../../test/helpers/backup/installActions';
+import {launchInstall} from '../../../test/helpers/backup/testInstall';
 import {getSchemaVersion} from '../../database/migrate';
 import {SCHEMA_VERSION} from '../../database/migrations';
 import {getDataSummary} from './dataSummary';

@@ -6,14 +6,13 @@ import {
   replaceManifestFields,
   writeSiblingFile,
 } from '../../../test/helpers/backup/editArchive';
+import {dumpData, listStorageDirectories} from '../../../test/helpers/backup/inspectInstall';
 import {
-  createSchoolInstall,
-  dumpData,
   exportBackup,
-  listStorageDirectories,
   recordSale,
   restoreArchive,
-} from '../../../test/helpers/backup/testInstall';
+} from '../../../test/helpers/backup/installActions';
+import {createSchoolInstall} from '../../../test/helpers/backup/testInstall';
 import {getSchool} from '../schoolService';
 import {InsufficientSpaceError} from './errors';
 import {stageBackup} from './stageBackup';

@@ -1,9 +1,9 @@
 import {existsSync, mkdirSync, rmSync, writeFileSync} from 'node:fs';
+import {listStorageDirectories} from '../../../test/helpers/backup/inspectInstall';
 import {seedSmallSchool} from '../../../test/helpers/backup/seedSmallSchool';
 import {
   createSchoolInstall,
   launchInstall,
-  listStorageDirectories,
   restartInstall,
 } from '../../../test/helpers/backup/testInstall';
 import {copyDevice, createTestServices} from '../../../test/helpers/createTestContext';

@@ -1,14 +1,9 @@
 import {createRandom} from '../../../dev/demo/random';
 import {findPreviousData, readInactiveDirectory} from '../../../src/services/backup/inactiveData';
 import {getSaleDetail} from '../../../src/services/historyService';
+import {dumpData, listStorageDirectories} from '../../helpers/backup/inspectInstall';
+import {exportBackup, recordSale, restoreArchive} from '../../helpers/backup/installActions';
 import {seedSmallSchool} from '../../helpers/backup/seedSmallSchool';
-import {
-  dumpData,
-  exportBackup,
-  listStorageDirectories,
-  recordSale,
-  restoreArchive,
-} from '../../helpers/backup/testInstall';
 import {withDeviceCopy} from '../../helpers/device';
 import {createTestProduct, createTestSchool, createTestStudent} from '../../helpers/factories';
 import {IS_LONG_RUN, printLongRunCounts, SEED, TIMEOUT_MILLISECONDS} from '../../helpers/runSize';
@@ -45,7 +40,7 @@ describe('after SIGKILL while selling', () => {
 
   async function killRepeatedly(rootDirectory, random, counts) {
     let earlierSales = [];
-    for (let round = 0; round < KILL_COUNT_PER_DEVICE; round += 1) {
+    for (let runIndex = 0; runIndex < KILL_COUNT_PER_DEVICE; runIndex += 1) {
       const task = {type: 'sell', seed: random.getInteger(1, 1_000_000)};
       const killIndex = random.getInteger(0, MAX_KILL_INDEX);
 

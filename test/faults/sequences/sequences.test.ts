@@ -1,12 +1,8 @@
 import fc from 'fast-check';
 import {DomainError, StorageError} from '../../../src/models/errors';
 import {findPreviousData, readInactiveDirectory} from '../../../src/services/backup/inactiveData';
-import {
-  exportBackup,
-  launchInstall,
-  restoreArchive,
-  undoRestore,
-} from '../../helpers/backup/testInstall';
+import {exportBackup, restoreArchive, undoRestore} from '../../helpers/backup/installActions';
+import {launchInstall} from '../../helpers/backup/testInstall';
 import {withDeviceCopy} from '../../helpers/device';
 import {createTestProduct, createTestSchool, createTestStudent} from '../../helpers/factories';
 import {findInvariantViolations} from '../../helpers/findInvariantViolations';

@@ -83,19 +83,20 @@ export const FAULTS: Fault[] = [
   {
     name: 'each statement fails',
     failure: 'io',
-    inject: async (target, index) => failStatementsByIndex(target, current => current === index),
+    inject: async (target, index) =>
+      failStatementsByIndex(target, callIndex => callIndex === index),
   },
   {
     name: 'each statement fails, and so does the ROLLBACK',
     failure: 'io',
-    inject: async (target, index) => failStatementsByIndex(target, current => current >= index),
+    inject: async (target, index) => failStatementsByIndex(target, callIndex => callIndex >= index),
   },
   {
     name: 'the file system stops accepting writes during the commit',
     failure: 'io',
     interruptsCommit: true,
     inject: async (_, index) =>
-      failSystemCalls('writeSync', current => current >= index * FILE_WRITE_STRIDE),
+      failSystemCalls('writeSync', callIndex => callIndex >= index * FILE_WRITE_STRIDE),
   },
   {
     name: 'the fsync of the commit fails',
@@ -106,6 +107,6 @@ export const FAULTS: Fault[] = [
       await db.run('UPDATE ChangeCounter SET revision = revision + 1');
       await deviceDb.run('UPDATE PasswordLockout SET failedAttemptCount = 1');
     },
-    inject: async (_, index) => failSystemCalls('fsyncSync', current => current === index),
+    inject: async (_, index) => failSystemCalls('fsyncSync', callIndex => callIndex === index),
   },
 ];

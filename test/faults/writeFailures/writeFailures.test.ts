@@ -7,7 +7,7 @@ import {topUpBalance} from '../../../src/services/balanceService';
 import {getPreferences} from '../../../src/services/preferenceService';
 import {openDeviceDb} from '../../../src/services/storage/deviceDb';
 import {getDatabasePath, listDataDirectories} from '../../../src/services/storage/storageLayout';
-import {dumpData} from '../../helpers/backup/testInstall';
+import {dumpData} from '../../helpers/backup/inspectInstall';
 import {withDeviceCopy} from '../../helpers/device';
 import {findInvariantViolations} from '../../helpers/findInvariantViolations';
 import {interceptOperations} from '../../helpers/interceptOperations';

@@ -1,4 +1,5 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
+import type {Product} from '../../../src/models/entities';
 import type {SqliteConnection} from '../../../src/platform/types';
 import type {ServiceContext} from '../../../src/services/serviceContext';
 import {createTestCard, createTestProduct, createTestStudent} from '../factories';
@@ -39,6 +40,12 @@ export async function renderCashPayment(teaQty: number, platform = createTestPla
 
 export function findTile(productName: string) {
   return screen.findByLabelText(`${productName}, Rp`, {exact: false});
+}
+
+/** The list recycles its views, so their order in the tree is not their order on the screen. */
+export function getTileOrder(): string[] {
+  const list = screen.UNSAFE_getByProps({'aria-label': 'Products for sale'});
+  return list.props.data.map((product: Product) => product.name);
 }
 
 export async function addProduct(productName: string, qty = 1): Promise<void> {
