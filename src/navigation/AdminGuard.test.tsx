@@ -103,13 +103,13 @@ it('keeps typed text across an expiry', async () => {
 });
 
 it('lets the user leave a covered form that has unsaved changes', async () => {
-  const {platform, user} = await renderUnlockedSettings();
-  await user.press(screen.getByText('School name and logo'));
-  await user.paste(await screen.findByLabelText('School name'), 'Pondok Darul Ulum');
+  const {platform} = await renderUnlockedSettings();
+  await pressButton('School name and logo');
+  await fillField('School name', 'Pondok Darul Ulum');
   platform.clock.advanceTime(10 * MINUTE);
   await findPrompt();
 
-  await user.press(screen.getByRole('button', {name: 'Back'}));
+  await pressButton('Back');
 
   expect(screen.queryByLabelText('School name', {includeHiddenElements: true})).toBeNull();
 });

@@ -25,4 +25,7 @@ beforeAll(() => {
 });
 
 // Screens wait for real SQLite and real password hashing.
-configure({asyncUtilTimeout: 15_000});
+configure({asyncUtilTimeout: 30_000});
+
+// React records a stack trace for each element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
