@@ -1,5 +1,5 @@
-import {launchInstall, type TestInstall} from '../../helpers/backup/testInstall';
-import {createDevice, createTemporaryDirectory, deleteDirectory} from './device';
+import {launchInstall, type TestInstall} from '../helpers/backup/testInstall';
+import {createDevice, createTemporaryDirectory, deleteDirectory} from '../helpers/device';
 
 /**
  * Registers hooks that build a device once per test file, and returns its root directory.
