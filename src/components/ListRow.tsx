@@ -5,6 +5,9 @@ import {AppPressable} from './AppPressable';
 import {AppText, type TextColor} from './AppText';
 import {Icon} from './Icon';
 
+/** A value of this length moves beneath the titles where it would otherwise squeeze them. */
+const LONG_VALUE_LENGTH = 13;
+
 interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
   title: string;
   titleColor?: TextColor;
@@ -32,31 +35,34 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const isLongValue = value !== undefined && value.length >= LONG_VALUE_LENGTH;
   const content = (
     <>
       {leading}
-      <View style={styles.titles}>
-        <AppText variant="row" color={titleColor} numberOfLines={2}>
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
-          <AppText variant="caption" color="neutral">
-            {subtitle}
+      <View style={styles.text}>
+        <View style={[styles.titles, isLongValue && styles.wideTitles]}>
+          <AppText variant="row" color={titleColor} numberOfLines={2}>
+            {title}
           </AppText>
-        )}
-      </View>
-      {value !== undefined && (
-        <View style={styles.values}>
-          <AppText variant="row" color={valueColor} isTabular>
-            {value}
-          </AppText>
-          {valueCaption !== undefined && (
-            <AppText variant="caption" color="neutral" isTabular>
-              {valueCaption}
+          {subtitle !== undefined && (
+            <AppText variant="caption" color="neutral">
+              {subtitle}
             </AppText>
           )}
         </View>
-      )}
+        {value !== undefined && (
+          <View style={styles.values}>
+            <AppText variant="row" color={valueColor} isTabular>
+              {value}
+            </AppText>
+            {valueCaption !== undefined && (
+              <AppText variant="caption" color="neutral" isTabular>
+                {valueCaption}
+              </AppText>
+            )}
+          </View>
+        )}
+      </View>
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color="neutral" />}
     </>
@@ -80,6 +86,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
   },
-  titles: {flex: 1},
-  values: {alignItems: 'flex-end'},
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  titles: {flexGrow: 1, flexShrink: 1, flexBasis: 0},
+  wideTitles: {flexBasis: 150},
+  values: {marginLeft: 'auto', alignItems: 'flex-end'},
 });

@@ -4,7 +4,7 @@ import {TextInput, View, type TextInputProps} from 'react-native';
 import {createStylesHook, useThemeTokens} from '../context/ThemeContext';
 import {FIXED_COLORS} from '../theme/colors';
 import {RADII, SPACING, TOUCH_TARGET_SIZE} from '../theme/metrics';
-import {FONTS, INPUT_TEXT, MAX_FONT_SCALE} from '../theme/typography';
+import {FONTS, MAX_FONT_SCALE} from '../theme/typography';
 import {Icon, type IconName} from './Icon';
 import {IconButton} from './IconButton';
 
@@ -63,8 +63,8 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.card,
   },
   input: {
-    ...INPUT_TEXT,
     fontFamily: FONTS.medium,
+    fontSize: 14,
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH_TARGET_SIZE,

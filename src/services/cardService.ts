@@ -19,7 +19,7 @@ export function generateCardKey(crypto: Crypto): Promise<string> {
   return crypto.generateRandomHex(CARD_KEY_BYTE_COUNT);
 }
 
-async function getCardKey(db: Queryable): Promise<string> {
+export async function getCardKey(db: Queryable): Promise<string> {
   const sql = 'SELECT lower(hex(cardKey)) AS keyHex FROM School';
   return (await getRequiredRow<{keyHex: string}>(db, sql)).keyHex;
 }

@@ -34,6 +34,16 @@ export function getPasswordCredentials(db: Queryable): Promise<PasswordCredentia
   return getRequiredRow(db, 'SELECT passwordHash, passwordSalt FROM School');
 }
 
+export function savePasswordCredentials(
+  db: Queryable,
+  {passwordHash, passwordSalt}: PasswordCredentials,
+): Promise<void> {
+  return db.run('UPDATE School SET passwordHash = ?, passwordSalt = ?', [
+    passwordHash,
+    passwordSalt,
+  ]);
+}
+
 /**
  * Create one guard at start-up and use it for every password prompt. The lockout runs on the
  * monotonic clock, which the user cannot change; after a restart it begins again.
@@ -103,9 +113,5 @@ export async function changePassword(
 ): Promise<void> {
   const {currentPassword, password} = parseInput(passwordChangeSchema, input);
   await guard.verifyPassword(await getPasswordCredentials(db), currentPassword);
-  const {passwordHash, passwordSalt} = await createPasswordCredentials(crypto, password);
-  await db.run('UPDATE School SET passwordHash = ?, passwordSalt = ?', [
-    passwordHash,
-    passwordSalt,
-  ]);
+  await savePasswordCredentials(db, await createPasswordCredentials(crypto, password));
 }

@@ -3,6 +3,7 @@ import {WrongPasswordError} from '../../models/errors';
 import type {Sqlite} from '../../platform/types';
 import {
   getPasswordCredentials,
+  savePasswordCredentials,
   type PasswordCredentials,
   type PasswordGuard,
 } from '../passwordService';
@@ -63,14 +64,11 @@ async function verifyPasswords(
 function sealDatabase(
   sqlite: Sqlite,
   directory: string,
-  {passwordHash, passwordSalt}: PasswordCredentials,
+  credentials: PasswordCredentials,
 ): Promise<void> {
   return withDatabase(sqlite, getDatabasePath(directory), db =>
     db.transaction(async tx => {
-      await tx.run('UPDATE School SET passwordHash = ?, passwordSalt = ?', [
-        passwordHash,
-        passwordSalt,
-      ]);
+      await savePasswordCredentials(tx, credentials);
       // SQLite skips an UPDATE that changes nothing. This always writes a page, so the checkpoint
       // calls fsync on the file, which the zip library wrote without one.
       await tx.run(`PRAGMA user_version = ${SCHEMA_VERSION}`);

@@ -1,4 +1,5 @@
 import {getRequiredRow, type Queryable} from '../../database/db';
+import {getCardKey} from '../cardService';
 import {getDataSummary, type DataSummary} from './dataSummary';
 
 /** What replacing the current data would change. */
@@ -65,10 +66,6 @@ async function countRemovedRows(
       await findLastCommonId(currentDb, replacementDb, 'BalanceEntry'),
     ],
   );
-}
-
-async function getCardKey(db: Queryable): Promise<string> {
-  return (await getRequiredRow<{key: string}>(db, 'SELECT hex(cardKey) AS key FROM School')).key;
 }
 
 function listCardIdentities(db: Queryable): Promise<CardIdentity[]> {

@@ -1,7 +1,6 @@
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AmountText} from '../../../components/AmountText';
 import {AppPressable} from '../../../components/AppPressable';
 import {AppText} from '../../../components/AppText';
 import {ProductImage} from '../../../components/ProductImage';
@@ -14,6 +13,8 @@ import {FIXED_COLORS} from '../../../theme/colors';
 import {RADII, SPACING} from '../../../theme/metrics';
 
 const BADGE_SIZE = 26;
+/** From here on a price is wider than a small tile: it is set smaller, and may wrap after `Rp`. */
+const MIN_LONG_PRICE = 1_000_000;
 
 interface ProductTileProps {
   product: Product;
@@ -39,7 +40,9 @@ export const ProductTile = memo(function ProductTile({
   const isSoldOut = stock === 0;
   const stockText = isSoldOut ? t('common.soldOut') : t('common.inStock', {stock});
   const lowStockColor = isSoldOut ? 'danger' : 'warning';
-  const label = `${name}, ${formatRupiah(price)}, ${stockText}`;
+  const priceText = formatRupiah(price);
+  const isLongPrice = price >= MIN_LONG_PRICE;
+  const label = `${name}, ${priceText}, ${stockText}`;
 
   return (
     <AppPressable
@@ -60,12 +63,12 @@ export const ProductTile = memo(function ProductTile({
           style={styles.name}>
           {name}
         </AppText>
-        <AmountText
-          amount={price}
-          variant="bodyStrong"
+        <AppText
+          variant={isLongPrice ? 'captionStrong' : 'bodyStrong'}
           color={isSoldOut ? 'neutral' : 'primary'}
-          style={styles.price}
-        />
+          style={styles.price}>
+          {isLongPrice ? priceText.replace('Rp', 'Rp ') : priceText}
+        </AppText>
         <AppText
           variant={isLow ? 'captionStrong' : 'caption'}
           color={isLow ? lowStockColor : 'neutral'}>

@@ -12,7 +12,7 @@ export function ConfirmationBody({hasFieldError, children}: ConfirmationBodyProp
   const scrollViewRef = useRef<ScrollView>(null);
   const revealError = useCallback(() => {
     if (hasFieldError) {
-      scrollViewRef.current?.scrollToEnd();
+      scrollViewRef.current?.scrollToEnd({animated: false});
     }
   }, [hasFieldError]);
   useEffect(revealError, [revealError]);
