@@ -63,6 +63,30 @@ describe('filters', () => {
   });
 });
 
+describe('getFilterTotals over several months', () => {
+  beforeEach(async () => {
+    for (const day of ['2026-11-10', '2026-11-20', '2026-12-15', '2027-01-10', '2027-01-20']) {
+      await completeSaleAt(`${day}T09:00:00`);
+      await completeSaleAt(`${day}T09:00:00`);
+      await completeSaleAt(`${day}T10:00:00`, {student});
+    }
+  });
+
+  it.each([
+    ['2026-11-20', '2027-01-10', null, 9],
+    ['2026-11-20', '2027-01-10', 'balance', 3],
+    ['2026-11-11', '2026-12-14', null, 3],
+    ['2026-11-10', '2026-11-19', null, 3],
+    ['2026-10-31', '2027-02-01', 'cash', 10],
+  ])('counts each sale once from %s to %s, method %s', async (firstDay, lastDay, method, count) => {
+    const filter = {...ALL_SALES, range: {firstDay, lastDay}, method};
+
+    const totals = await getFilterTotals(context.db, filter);
+
+    expect(totals).toEqual({saleCount: count, turnover: count * PRICE});
+  });
+});
+
 describe('listSales', () => {
   it('includes the unit count and the student name', async () => {
     await completeSaleAt('2026-08-01T09:00:00');

@@ -5,7 +5,7 @@ import {NotFoundError} from '../models/errors';
 import type {SaleCursor, SaleFilter, SaleListItem} from '../models/history';
 import type {SalesTotals} from '../models/reports';
 import type {SqlValue} from '../platform/types';
-import type {DayRange} from '../utils/calendar';
+import {getMonth, type DayRange} from '../utils/calendar';
 
 /** A receipt number is `YYYYMMDD-NNNN`. */
 const DAY_DIGIT_COUNT = 8;
@@ -23,7 +23,7 @@ function padDay(dayDigits: string, padding: string): string {
 
 /**
  * Converts the date part of the receipt prefix to bounds on `day`, so that a search uses the day
- * index and the summary table. Returns null when no receipt number can match.
+ * index and the summary tables. Returns null when no receipt number can match.
  */
 function createSaleQuery({range, method, receiptPrefix}: SaleFilter): SaleQuery | null {
   const digits = receiptPrefix.replace(/[\s#–-]/g, '');
@@ -74,21 +74,46 @@ export async function listSales(
   return createPage(rows, ({day, sequence}) => ({day, sequence}));
 }
 
+/** Selects rows of `saleCount` and `turnover` that together cover the sales of `query`. */
+function selectSubtotals(query: SaleQuery): {sql: string; parameters: SqlValue[]} {
+  const {firstDay, lastDay, conditions} = query;
+  // The summary tables have no receipt numbers, but a sequence prefix implies a single day.
+  if (query.hasSequencePrefix) {
+    return {
+      sql: `SELECT 1 AS saleCount, total AS turnover FROM Sale
+            WHERE day BETWEEN ? AND ? ${conditions}`,
+      parameters: [firstDay, lastDay, ...query.parameters],
+    };
+  }
+  // Only the first and the last month can be partial, so only they are read by the hour.
+  const firstMonthEnd = `${getMonth(firstDay)}-99`;
+  const lastMonthStart = `${getMonth(lastDay)}-00`;
+  return {
+    sql: `SELECT saleCount, turnover FROM HourlySales WHERE day BETWEEN ? AND min(?, ?) ${conditions}
+          UNION ALL
+          SELECT saleCount, turnover FROM MonthlySales WHERE month > ? AND month < ? ${conditions}
+          UNION ALL
+          SELECT saleCount, turnover FROM HourlySales WHERE day BETWEEN max(?, ?) AND ? ${conditions}`,
+    parameters: [
+      [firstDay, firstMonthEnd, lastDay],
+      [getMonth(firstDay), getMonth(lastDay)],
+      [firstMonthEnd, lastMonthStart, lastDay],
+    ].flatMap(bounds => [...bounds, ...query.parameters]),
+  };
+}
+
 export async function getFilterTotals(db: Queryable, filter: SaleFilter): Promise<SalesTotals> {
   const query = createSaleQuery(filter);
   if (!query) {
     return {saleCount: 0, turnover: 0};
   }
-  // The summary table has no receipt numbers, but a sequence prefix implies a single day.
-  const selection = query.hasSequencePrefix
-    ? 'count(*) AS saleCount, coalesce(sum(total), 0) AS turnover FROM Sale'
-    : `coalesce(sum(saleCount), 0) AS saleCount, coalesce(sum(turnover), 0) AS turnover
-       FROM HourlySales`;
-  return getRequiredRow(db, `SELECT ${selection} WHERE day BETWEEN ? AND ? ${query.conditions}`, [
-    query.firstDay,
-    query.lastDay,
-    ...query.parameters,
-  ]);
+  const {sql, parameters} = selectSubtotals(query);
+  return getRequiredRow(
+    db,
+    `SELECT coalesce(sum(saleCount), 0) AS saleCount, coalesce(sum(turnover), 0) AS turnover
+     FROM (${sql})`,
+    parameters,
+  );
 }
 
 async function getBalancePayment(db: Queryable, saleId: number): Promise<SalePayment> {

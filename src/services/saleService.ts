@@ -3,7 +3,7 @@ import type {Sale, SaleDetail, SaleItem, SalePayment} from '../models/entities';
 import {TotalChangedError} from '../models/errors';
 import {parseInput} from '../models/schemas/fields';
 import {saleSchema, type PaymentInput, type SaleInput} from '../models/schemas/sale';
-import {getDay, getHour, getTimestamp} from '../utils/calendar';
+import {getDay, getHour, getMonth, getTimestamp} from '../utils/calendar';
 import {throwIfError} from '../utils/throwIfError';
 import {appendBalanceEntry} from './balanceService';
 import {priceCart, type PricedCartLine} from './cart';
@@ -85,10 +85,17 @@ async function insertItems(tx: Queryable, sale: Sale, items: SaleItem[]): Promis
 
 async function updateSummaries(tx: Queryable, sale: Sale): Promise<void> {
   const day = getDay(sale.createdAt);
+  const addSaleClause =
+    'ON CONFLICT DO UPDATE SET saleCount = saleCount + 1, turnover = turnover + excluded.turnover';
   await tx.run(
-    `INSERT INTO HourlySales (day, hour, method, saleCount, turnover) VALUES (?, ?, ?, 1, ?)
-     ON CONFLICT DO UPDATE SET saleCount = saleCount + 1, turnover = turnover + excluded.turnover`,
+    `INSERT INTO HourlySales (day, hour, method, saleCount, turnover)
+     VALUES (?, ?, ?, 1, ?) ${addSaleClause}`,
     [day, getHour(sale.createdAt), sale.method, sale.total],
+  );
+  await tx.run(
+    `INSERT INTO MonthlySales (month, method, saleCount, turnover)
+     VALUES (?, ?, 1, ?) ${addSaleClause}`,
+    [getMonth(day), sale.method, sale.total],
   );
   await tx.run(
     `INSERT INTO DailyProductSales (day, productId, unitCount, turnover)

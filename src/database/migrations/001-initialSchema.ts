@@ -106,6 +106,13 @@ const summaryTables: Migration = [
     turnover INTEGER NOT NULL,
     PRIMARY KEY (day, hour, method)
   ) STRICT, WITHOUT ROWID`,
+  `CREATE TABLE MonthlySales (
+    month TEXT NOT NULL,
+    method TEXT NOT NULL CHECK (method IN ('cash', 'balance')),
+    saleCount INTEGER NOT NULL,
+    turnover INTEGER NOT NULL,
+    PRIMARY KEY (month, method)
+  ) STRICT, WITHOUT ROWID`,
   `CREATE TABLE DailyProductSales (
     day TEXT NOT NULL,
     productId INTEGER NOT NULL,
