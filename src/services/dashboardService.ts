@@ -1,6 +1,7 @@
 import {getRequiredRow, type Db} from '../database/db';
 import type {DashboardSummary} from '../models/reports';
-import {filterLowStockProducts, listProducts} from './productService';
+import {sortByName} from '../utils/search';
+import {getProductsById, isLowStock, listStockLevels, sortByStock} from './productService';
 import {listHourlyTotals, sumSalesTotals} from './reportService';
 import {getSchool} from './schoolService';
 
@@ -14,7 +15,11 @@ interface CountRow {
 export function getDashboardSummary(db: Db, today: string): Promise<DashboardSummary> {
   return db.transaction(async tx => {
     const school = await getSchool(tx);
-    const products = await listProducts(tx);
+    const stockLevels = await listStockLevels(tx);
+    const lowStockById = await getProductsById(
+      tx,
+      stockLevels.filter(level => isLowStock(level, school.lowStockDefault)).map(level => level.id),
+    );
     const hours = await listHourlyTotals(tx, today);
     const counts = await getRequiredRow<CountRow>(
       tx,
@@ -27,10 +32,10 @@ export function getDashboardSummary(db: Db, today: string): Promise<DashboardSum
       ...sumSalesTotals(hours),
       hours,
       activeStudentCount: counts.activeStudentCount,
-      activeProductCount: products.filter(product => product.active).length,
-      lowStockProducts: filterLowStockProducts(products, school.lowStockDefault),
+      activeProductCount: stockLevels.filter(level => level.active).length,
+      lowStockProducts: sortByStock(sortByName([...lowStockById.values()])),
       firstSteps: {
-        hasProduct: products.length > 0,
+        hasProduct: stockLevels.length > 0,
         hasStock: counts.lastMovementId !== null,
         hasStudent: counts.studentCount > 0,
         hasBackup: school.lastBackupAt !== null,

@@ -12,6 +12,8 @@ import type {ServiceContext} from './serviceContext';
 
 type ProductRow = EntityRow<Product>;
 
+type StockLevel = Pick<Product, 'id' | 'stock' | 'lowStockThreshold' | 'active'>;
+
 export async function getProduct(db: Queryable, productId: number): Promise<Product> {
   const row = await db.get<ProductRow>('SELECT * FROM Product WHERE id = ?', [productId]);
   if (!row) {
@@ -38,6 +40,12 @@ export async function listProducts(db: Queryable): Promise<Product[]> {
   return sortByName(rows.map(convertRowToEntity));
 }
 
+/** Covers every product, at a fraction of the cost of `listProducts`. */
+export async function listStockLevels(db: Queryable): Promise<StockLevel[]> {
+  const sql = 'SELECT id, stock, lowStockThreshold, active FROM Product';
+  return (await db.all<EntityRow<StockLevel>>(sql)).map(convertRowToEntity);
+}
+
 /** Also finds an inactive product. `barcode` is raw scanned or typed text. */
 export async function findProductByBarcode(
   db: Queryable,
@@ -50,8 +58,13 @@ export async function findProductByBarcode(
 }
 
 /** An inactive product is not restocked, so it is never low on stock. */
-export function isLowStock(product: Product, lowStockDefault: number): boolean {
+export function isLowStock(product: StockLevel, lowStockDefault: number): boolean {
   return product.active && product.stock <= (product.lowStockThreshold ?? lowStockDefault);
+}
+
+/** Lowest stock first. Products with the same stock keep their order. */
+export function sortByStock(products: readonly Product[]): Product[] {
+  return [...products].sort((left, right) => left.stock - right.stock);
 }
 
 /** Returns the low-stock products, lowest stock first. */
@@ -59,9 +72,7 @@ export function filterLowStockProducts(
   products: readonly Product[],
   lowStockDefault: number,
 ): Product[] {
-  return products
-    .filter(product => isLowStock(product, lowStockDefault))
-    .sort((left, right) => left.stock - right.stock);
+  return sortByStock(products.filter(product => isLowStock(product, lowStockDefault)));
 }
 
 /** Every sale writes a stock movement, so this covers sales too. */
