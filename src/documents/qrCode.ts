@@ -20,21 +20,14 @@ function createMatrix(payload: string): BitMatrix {
 function buildPathData({data, size}: BitMatrix): string {
   let pathData = '';
   for (let row = 0; row < size; row++) {
-    const rowEnd = (row + 1) * size;
-    let index = row * size;
+    const modules = data.subarray(row * size, (row + 1) * size);
     pathData += `M0 ${row}.5`;
-    while (index < rowEnd) {
-      const gapStart = index;
-      while (index < rowEnd && !data[index]) {
-        index++;
-      }
-      const runStart = index;
-      while (index < rowEnd && data[index]) {
-        index++;
-      }
-      if (index > runStart) {
-        pathData += `m${runStart - gapStart} 0h${index - runStart}`;
-      }
+    let runEnd = 0;
+    for (let start = modules.indexOf(1); start !== -1; start = modules.indexOf(1, runEnd)) {
+      const gapLength = start - runEnd;
+      const lightIndex = modules.indexOf(0, start);
+      runEnd = lightIndex === -1 ? size : lightIndex;
+      pathData += `m${gapLength} 0h${runEnd - start}`;
     }
   }
   return pathData;
