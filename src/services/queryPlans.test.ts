@@ -1,22 +1,39 @@
 import {createTestContext} from '../../test/helpers/createTestContext';
 import {
+  createTestCard,
   createTestProduct,
   createTestSale,
   createTestSchool,
   createTestStudent,
 } from '../../test/helpers/factories';
-import {listLedgerEntries, topUpBalance} from './balanceService';
+import {getBackupStatus} from './backup/backupStatus';
+import {compareData} from './backup/compareData';
+import {adjustBalance, listLedgerEntries, topUpBalance} from './balanceService';
+import {resolveCard} from './cardService';
+import {getCatalog} from './catalog';
 import {getDashboardSummary} from './dashboardService';
 import {getFilterTotals, getSaleDetail, listSales} from './historyService';
-import {deleteOrDeactivateProduct} from './productService';
+import {
+  deleteOrDeactivateProduct,
+  findProductByBarcode,
+  getProduct,
+  hasProductHistory,
+} from './productService';
 import {getProductRanking} from './rankingService';
 import {getDailyReport, getMonthlyReport} from './reportService';
-import {listStockMovements} from './stockService';
-import {deleteOrDeactivateStudent} from './studentService';
+import {listStockMovements, recordStockMovement} from './stockService';
+import {
+  deleteOrDeactivateStudent,
+  getStudent,
+  getTotalBalance,
+  hasStudentHistory,
+  listClassNames,
+  listStudents,
+} from './studentService';
 
 /** The tables that grow with every day of use. */
 const HISTORY_TABLE_SCAN_PATTERN =
-  /^SCAN (Sale|SaleItem|StockMovement|BalanceEntry|HourlySales|Daily\w+)\b/;
+  /^SCAN (Sale|SaleItem|StockMovement|BalanceEntry|(Hourly|Daily|Monthly)\w+)\b/;
 const DAY = '2027-01-10';
 const FILTERS = [
   {range: null, method: null, receiptPrefix: ''},
@@ -70,6 +87,18 @@ const OPERATIONS = {
   'the monthly report': ({db}) => getMonthlyReport(db, '2027-01'),
   'the filter totals': ({db}) => Promise.all(FILTERS.map(filter => getFilterTotals(db, filter))),
   'a sale detail': ({db}) => getSaleDetail(db, sale.id),
+  'the catalog': ({db}) => getCatalog(db),
+  'a product': ({db}) =>
+    Promise.all([getProduct(db, product.id), hasProductHistory(db, product.id)]),
+  'a barcode': ({db}) => findProductByBarcode(db, '8990000000013'),
+  'the student list': ({db}) =>
+    Promise.all([listStudents(db), listClassNames(db), getTotalBalance(db)]),
+  'a student': ({db}) =>
+    Promise.all([getStudent(db, student.id), hasStudentHistory(db, student.id)]),
+  'a card': async tracedContext =>
+    resolveCard(tracedContext, await createTestCard(tracedContext, student)),
+  'the backup status': ({db, clock}) => getBackupStatus(db, clock),
+  'the restore comparison': ({db}) => compareData(db, db),
   'a sale': async tracedContext => {
     // The plan of an INSERT into Sale lists a scan of child tables, which SQLite runs only while a
     // foreign key violation is outstanding. This leaves the steps that every sale runs.
@@ -78,6 +107,15 @@ const OPERATIONS = {
   },
   'a top-up': tracedContext =>
     topUpBalance(tracedContext, {studentId: student.id, amount: 1_000, note: null}),
+  'an adjustment': tracedContext =>
+    adjustBalance(tracedContext, {studentId: student.id, amount: -1_000, note: 'Refund'}),
+  'a stock movement': tracedContext =>
+    recordStockMovement(tracedContext, {
+      productId: product.id,
+      direction: 'in',
+      qty: 1,
+      note: null,
+    }),
   'a product deletion': async tracedContext =>
     deleteOrDeactivateProduct(tracedContext, (await createTestProduct(context)).id),
   'a student deletion': async tracedContext =>
@@ -102,4 +140,12 @@ it('bounds every read of the sale list by day and cursor', async () => {
   expect(steps.filter(step => step.startsWith('SEARCH Sale '))).toEqual(
     FILTERS.map(() => expect.stringContaining('day>? AND (day,sequence)<(?,?)')),
   );
+});
+
+it('reads the whole months of the filter totals from MonthlySales', async () => {
+  context.clock.setTime('2027-03-10T09:00:00+07:00');
+  await createTestSale(context, {items: [{product}]});
+  await context.db.run('DELETE FROM HourlySales');
+
+  expect(await getFilterTotals(context.db, FILTERS[0])).toMatchObject({saleCount: 2});
 });
