@@ -3,6 +3,7 @@ import {createTestProduct} from '../../../test/helpers/factories';
 import {submitAdminPassword} from '../../../test/helpers/screens/adminArea';
 import {
   addProduct,
+  CASHIER_SEARCH_LABEL,
   findCartSummary,
   findTile,
   getTileOrder,
@@ -80,4 +81,16 @@ test('stock that the admin adds appears on the tile', async () => {
   await openTab('Cashier');
 
   expect(await screen.findByLabelText('Teh Botol, Rp4,000, 14 in stock')).toBeOnTheScreen();
+});
+
+test('a late layout event of a tile that a search has removed is ignored', async () => {
+  await renderCashier(seedCanteen);
+  await findTile('Teh Botol');
+  const {onSizeChanged} = screen.UNSAFE_root.find(
+    ({props}) => props.index === 1 && props.onSizeChanged,
+  ).props;
+
+  await fillField(CASHIER_SEARCH_LABEL, 'donat');
+
+  expect(() => onSizeChanged(1, {width: 100, height: 100})).not.toThrow();
 });
