@@ -48,6 +48,12 @@ textarea {
   text-rendering: geometricPrecision;
 }
 
+/* A covered screen keeps its layout on a phone. Without one, its list would render every row. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A page cannot set env(safe-area-inset-*), so this overrides the element that measures them. */
 .with-insets [style*='safe-area-inset-top'] {
   padding: 24px 0 16px !important;

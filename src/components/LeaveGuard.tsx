@@ -15,7 +15,7 @@ interface LeaveGuardProps {
 export function LeaveGuard({isEnabled, ...question}: LeaveGuardProps): ReactElement | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  // A covered screen cannot show the question, and must not trap a cashier at the password prompt.
+  // A covered screen shows no modal, and must not trap a cashier at the password prompt.
   const isCovered = useContext(CoverContext);
   usePreventRemove(isEnabled && !isCovered, ({data}) => setBlockedAction(data.action));
 

@@ -2,6 +2,7 @@ import {useCallback, useMemo, useRef, useState, type ReactElement, type ReactNod
 import {usePolling} from '../hooks/usePolling';
 import {getClockReading, isSessionExpired, type ClockReading} from '../services/adminSession';
 import {createRequiredContext} from './createRequiredContext';
+import {useDataStore} from './DataContext';
 import {usePlatform} from './PlatformContext';
 
 const EXPIRY_POLL_INTERVAL_MILLISECONDS = 1_000;
@@ -22,8 +23,10 @@ export {useAdminSession};
 
 export function AdminSessionProvider({children}: {children: ReactNode}): ReactElement {
   const {clock} = usePlatform();
-  const [isUnlocked, setIsUnlocked] = useState(false);
-  const lastActivityRef = useRef<ClockReading | null>(null);
+  const {state} = useDataStore();
+  // The admin who finishes the wizard has just chosen the password, and is not asked for it again.
+  const [isUnlocked, setIsUnlocked] = useState(state.status === 'ready' && !!state.isNewInstall);
+  const lastActivityRef = useRef<ClockReading | null>(isUnlocked ? getClockReading(clock) : null);
 
   const unlockSession = useCallback(() => {
     lastActivityRef.current = getClockReading(clock);

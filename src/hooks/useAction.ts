@@ -1,4 +1,5 @@
-import {useEffect, useRef, useState} from 'react';
+import {useContext, useEffect, useRef, useState} from 'react';
+import {CoverContext} from '../context/CoverContext';
 
 export interface Action<Args extends unknown[]> {
   /** Ignored while an earlier run is in progress. Never throws: a failure becomes `error`. */
@@ -13,6 +14,7 @@ export interface Action<Args extends unknown[]> {
 export function useAction<Args extends unknown[]>(
   perform: (...args: Args) => Promise<void>,
 ): Action<Args> {
+  const isCovered = useContext(CoverContext);
   const isLockedRef = useRef(false);
   const [isPending, setIsPending] = useState(false);
   const [finishedRunCount, setFinishedRunCount] = useState(0);
@@ -25,7 +27,8 @@ export function useAction<Args extends unknown[]>(
   }, [finishedRunCount]);
 
   async function performExclusively(...args: Args): Promise<void> {
-    if (isLockedRef.current) {
+    // A hardware keyboard can still reach the controls of a covered admin screen.
+    if (isLockedRef.current || isCovered) {
       return;
     }
     isLockedRef.current = true;

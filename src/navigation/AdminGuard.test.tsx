@@ -5,6 +5,7 @@ import {
   submitAdminPassword,
 } from '../../test/helpers/screens/adminArea';
 import {fillField, openTab, pressButton} from '../../test/helpers/screens/controls';
+import {getSchool} from '../services/schoolService';
 
 const MINUTE = 60_000;
 
@@ -112,4 +113,19 @@ it('lets the user leave a covered form that has unsaved changes', async () => {
   await pressButton('Back');
 
   expect(screen.queryByLabelText('School name', {includeHiddenElements: true})).toBeNull();
+});
+
+it('ignores a save from a covered form', async () => {
+  const {platform, readData} = await renderUnlockedSettings();
+  await pressButton('School name and logo');
+  await fillField('School name', 'Pondok Darul Ulum');
+  const field = screen.getByLabelText('School name');
+  platform.clock.advanceTime(10 * MINUTE);
+  await findPrompt();
+
+  await act(async () => field.props.onSubmitEditing());
+  await submitAdminPassword();
+  await screen.findByRole('button', {name: 'Save'});
+
+  expect((await readData(({db}) => getSchool(db))).name).toBe('Pondok Pesantren Al-Hikmah');
 });

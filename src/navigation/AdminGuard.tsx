@@ -23,6 +23,8 @@ export function AdminGuard({children}: {children: ReactNode}): ReactElement {
     <>
       {hasBeenUnlocked && (
         <View
+          aria-hidden={!isUnlocked}
+          collapsable={false}
           style={isUnlocked ? styles.visible : styles.hidden}
           // Every touch extends the session. One that finds it expired is captured and dropped.
           onStartShouldSetResponderCapture={() => isUnlocked && !extendSession()}>
@@ -36,5 +38,6 @@ export function AdminGuard({children}: {children: ReactNode}): ReactElement {
 
 const styles = StyleSheet.create({
   visible: {flex: 1},
-  hidden: {display: 'none'},
+  // With `display: 'none'` every row measures 0, so a virtualized list would render them all.
+  hidden: {position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none'},
 });

@@ -1,5 +1,4 @@
 import {DEMO_PASSWORD} from '../../dev/demoPassword';
-import {AdminUnlockDriver} from './drivers/adminUnlock';
 import {CashierDriver} from './drivers/cashier';
 import {CashPaymentDriver} from './drivers/cashPayment';
 import {DashboardDriver} from './drivers/dashboard';
@@ -28,7 +27,6 @@ test('an admin gets from the wizard to a first sale', async ({openApp, page, t})
 
   await new SetupWizardDriver(page, t).completeWizard('Pondok Darul Ulum', DEMO_PASSWORD);
   await page.getByRole('button', {name: 'Add a product'}).click();
-  await new AdminUnlockDriver(page, t).submitPassword();
   await productForm.fillFields({name: 'Teh Botol', price: '4.000'});
   await productForm.save();
   await productForm.addFirstStock(10);

@@ -11,7 +11,7 @@ export const documents = {
     total: 'Total',
     cash: 'Cash',
     change: 'Change',
-    balance: 'Student balance',
+    balance: 'Paid from balance',
     balanceAfter: 'Remaining balance',
     studentNo: 'No. {{studentNo}}',
     className: 'Class {{className}}',

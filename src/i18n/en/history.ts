@@ -30,7 +30,7 @@ export const history = {
   detail: {
     title: 'Transaction',
     payment: 'Payment',
-    tendered: 'Cash received',
+    tendered: 'Received',
     change: 'Change',
     charged: 'Paid from balance',
     balanceAfter: 'Balance after this sale',

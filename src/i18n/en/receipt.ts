@@ -6,7 +6,7 @@ export const receipt = {
   newSale: 'New sale',
   receiptNo: 'Receipt no.',
   time: 'Time',
-  tendered: 'Cash received',
+  tendered: 'Received',
   student: 'Student',
   preview: 'Receipt preview',
   failedTitle: 'The sale is saved, but its receipt cannot be shown',

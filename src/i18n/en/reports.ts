@@ -19,7 +19,7 @@ export const reports = {
   },
   unitsSold: '{{unitCount, number}} sold',
   cashReceivedNote: 'For counting the drawer',
-  adjustmentsNote: 'Neither turnover nor cash',
+  adjustmentsNote: 'Not turnover. Allow for any that involved cash.',
   share: 'Share PDF',
   preparingPdf: 'Preparing the PDF',
   shareFailedTitle: 'The PDF could not be shared',

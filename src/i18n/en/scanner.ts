@@ -8,7 +8,7 @@ export const scanner = {
   openSettings: 'Open settings',
   title: 'Barcode Scanner',
   hint: 'Point at a barcode or a student card',
-  added: 'Added at {{price, rupiah}} · {{qty, number}} in the cart',
+  added: '{{price, rupiah}} · {{qty, number}} in the cart',
   notFoundMessage: 'Search for it by name, or ask the admin to save its barcode.',
   searchByName: 'Search by name',
 };

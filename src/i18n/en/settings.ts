@@ -27,10 +27,10 @@ export const settings = {
     title: 'Regenerate card key',
     explanation:
       "Do this only if a backup file reached the wrong hands. For one lost card, use Replace lost card on the student's page.",
-    warningTitle: 'All existing cards stop working',
+    warningTitle: 'All existing cards will stop working',
     warningMessage: 'Every student will need a new card. Balances do not change.',
     confirm: 'Regenerate key',
-    doneTitle: 'The card key is new',
+    doneTitle: 'Card key regenerated',
     doneMessage:
       'Print a new card for every student. Then make a backup: earlier backups hold the old key.',
     printAll: 'Print all cards',

@@ -4,7 +4,7 @@ export const admin: typeof english = {
   lockedTitle: 'Terkunci',
   lockedMessage: 'Menu ini memerlukan password admin.',
   unlockedTitle: 'Terbuka',
-  unlockedMessage: 'Terkunci setelah 10 menit tidak dipakai.',
+  unlockedMessage: 'Otomatis terkunci jika 10 menit tidak dipakai.',
   lockNow: 'Kunci',
   areas: {
     topUp: {

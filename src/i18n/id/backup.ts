@@ -7,14 +7,15 @@ export const backup: typeof english = {
     today: 'Dicadangkan hari ini',
     daysAgo_one: 'Dicadangkan kemarin',
     daysAgo_other: 'Dicadangkan {{count, number}} hari lalu',
-    futureDate: 'Tanggal cadangan melewati hari ini',
+    futureDate: 'Tanggal cadangan tidak cocok dengan tanggal HP',
     upToDate: 'Semua data sudah dicadangkan',
     onlyOnDevice: 'Data hanya ada di perangkat ini',
     otherChanges: 'Perubahan terbaru belum dicadangkan',
     unsaved_one: '{{records}} belum dicadangkan',
     unsaved_other: '{{records}} belum dicadangkan',
     action: 'Cadangkan',
-    advice: 'Jika perangkat ini hilang atau rusak, saldo santri hanya bisa kembali dari cadangan.',
+    advice:
+      'Jika perangkat ini hilang atau rusak, saldo santri hanya bisa dipulihkan dari cadangan.',
     lastBackup: 'Cadangan terakhir',
     unsavedSales: 'Transaksi belum dicadangkan',
     unsavedTopUps: 'Isi saldo belum dicadangkan',
@@ -65,8 +66,7 @@ export const backup: typeof english = {
   exportAgain: 'Simpan salinan lain',
   shareQuestion: {
     title: 'Cadangan sudah terkirim?',
-    message:
-      'Perangkat ini tidak bisa memastikannya. Cadangan baru dihitung setelah filenya sampai.',
+    message: 'Perangkat ini tidak bisa memastikannya. Pastikan filenya sudah sampai di tujuan.',
     confirm: 'Ya, sudah terkirim',
     cancel: 'Belum',
   },

@@ -12,7 +12,7 @@ export const balance: typeof english = {
     recorded: 'Saldo berhasil diisi',
   },
   adjustment: {
-    title: 'Koreksi saldo',
+    title: 'Koreksi Saldo',
     add: 'Tambah',
     subtract: 'Kurangi',
     wholeBalance: 'Seluruh saldo',

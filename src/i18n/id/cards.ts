@@ -4,7 +4,7 @@ export const cards: typeof english = {
   title: 'Cetak Kartu',
   search: 'Cari nama atau NIS',
   selectAll: 'Pilih semua',
-  selectClass: 'Pilih semua kelas {{className}}',
+  selectClass: 'Pilih semua santri kelas {{className}}',
   selectResults: 'Pilih semua hasil',
   studentCount_one: '{{count, number}} santri',
   studentCount_other: '{{count, number}} santri',

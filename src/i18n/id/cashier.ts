@@ -24,5 +24,5 @@ export const cashier: typeof english = {
   reviewCart: 'Periksa keranjang',
   unsellableTitle: 'Keranjang ini belum bisa dibayar',
   unsellableMessage: 'Ada item yang sudah tidak tersedia. Belum ada yang tercatat.',
-  limitToStock: 'Sisakan yang tersedia',
+  limitToStock: 'Sesuaikan dengan stok',
 };

@@ -13,7 +13,7 @@ export const documents: typeof english = {
     total: 'Total',
     cash: 'Tunai',
     change: 'Kembalian',
-    balance: 'Saldo santri',
+    balance: 'Dipotong dari saldo',
     balanceAfter: 'Sisa saldo',
     studentNo: 'NIS {{studentNo}}',
     className: 'Kelas {{className}}',

@@ -16,7 +16,7 @@ export const history: typeof english = {
   customRange: 'Atau pilih tanggal',
   firstDay: 'Dari',
   lastDay: 'Sampai',
-  anyDay: 'Kapan saja',
+  anyDay: 'Semua tanggal',
   method: 'Metode pembayaran',
   allMethods: 'Semua metode',
   saleCount_one: '{{count, number}} transaksi',

@@ -29,7 +29,7 @@ export const payment: typeof english = {
     foreignCard:
       'Saldo tidak dipotong. Jika santri ini dari pondok kita, admin bisa mencetak kartu baru.',
     replacedCard:
-      '{{studentName}} sudah punya kartu baru, jadi kartu ini tidak berlaku. Saldo tidak dipotong.',
+      'Kartu {{studentName}} ini sudah diblokir. Pakai kartu barunya. Saldo tidak dipotong.',
     unknownCard:
       'Kartu ini dicetak untuk NIS {{studentNo}}. Saldo tidak dipotong. Admin bisa mencetak kartu baru.',
   },

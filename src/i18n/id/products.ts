@@ -10,8 +10,8 @@ export const products: typeof english = {
   emptyMessage: 'Tambahkan dagangan kantin, lalu isi stoknya untuk mulai berjualan.',
   lowStock: 'Stok menipis',
   form: {
-    newTitle: 'Produk baru',
-    editTitle: 'Ubah produk',
+    newTitle: 'Produk Baru',
+    editTitle: 'Ubah Produk',
     addPhoto: 'Tambah foto',
     changePhoto: 'Ganti foto',
     photoHint: 'Opsional. Tampil di layar kasir.',

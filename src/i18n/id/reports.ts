@@ -20,7 +20,7 @@ export const reports: typeof english = {
   },
   unitsSold: '{{unitCount, number}} terjual',
   cashReceivedNote: 'Untuk mencocokkan laci kas',
-  adjustmentsNote: 'Bukan omzet, bukan uang tunai',
+  adjustmentsNote: 'Bukan omzet. Perhitungkan jika menyangkut uang di laci.',
   share: 'Bagikan PDF',
   preparingPdf: 'Menyiapkan PDF',
   shareFailedTitle: 'PDF gagal dibagikan',

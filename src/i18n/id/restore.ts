@@ -6,7 +6,7 @@ export const restore: typeof english = {
   options: {
     file: 'Pulihkan dari file cadangan',
     fileSubtitle: 'Diperiksa dulu sebelum data diubah',
-    undoSubtitle: 'Kembali ke data sebelumnya, berisi {{sales}}',
+    undoSubtitle: 'Kembali ke data sebelumnya ({{sales}})',
   },
   intro: 'Pilih file yang namanya diawali canteen-backup. File yang sudah diganti nama juga bisa.',
   introHint: 'Jika filenya ada di chat atau email, unduh dulu ke perangkat ini.',
@@ -45,7 +45,7 @@ export const restore: typeof english = {
     sales: 'Transaksi',
     students: 'Santri',
     products: 'Produk',
-    balances: 'Saldo',
+    balances: 'Total saldo',
   },
   removed: '{{records}} akan dihapus',
   removedMessage: {
@@ -73,9 +73,9 @@ export const restore: typeof english = {
   obsoleteRecords: 'Salinan {{schoolName}} itu berisi {{records}} yang belum dicadangkan.',
   obsoleteChanges: 'Salinan {{schoolName}} itu berisi perubahan yang belum dicadangkan.',
   obsoleteAdvice: 'Untuk menyimpannya, batalkan pemulihan itu lalu cadangkan dulu.',
-  sourcePassword: {backup: 'Password cadangan', previous: 'Password data sebelumnya'},
+  sourcePassword: {backup: 'Password admin saat dicadangkan', previous: 'Password data sebelumnya'},
   sourcePasswordHint: 'Password admin pada saat itu. Password ini yang akan berlaku.',
-  wrongSourcePassword: 'Ini bukan password admin data tersebut',
+  wrongSourcePassword: 'Password salah. Pakai password admin yang berlaku saat itu.',
   confirm: {
     backup: 'Ganti data dengan cadangan ini',
     previous: 'Kembali ke data sebelumnya',
@@ -87,7 +87,7 @@ export const restore: typeof english = {
     missing: 'File database tidak ditemukan di perangkat ini.',
     damaged: 'Database di perangkat ini rusak.',
     newerVersion: 'Data disimpan oleh Sangu versi lebih baru. Perbarui aplikasi untuk membukanya.',
-    keepApp: 'Jangan copot aplikasi atau hapus penyimpanannya',
+    keepApp: 'Jangan hapus aplikasi atau datanya',
     keepAppMessage: 'Data yang masih ada di perangkat ini akan ikut terhapus.',
     retryFailed: 'Data masih belum dapat dibuka',
   },

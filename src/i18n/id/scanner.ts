@@ -10,7 +10,7 @@ export const scanner: typeof english = {
   openSettings: 'Buka pengaturan',
   title: 'Scan Barcode',
   hint: 'Arahkan ke barcode atau kartu santri',
-  added: 'Ditambahkan {{price, rupiah}} · {{qty, number}} di keranjang',
+  added: '{{price, rupiah}} · {{qty, number}} di keranjang',
   notFoundMessage: 'Cari lewat nama, atau minta admin menyimpan barcode-nya.',
   searchByName: 'Cari lewat nama',
 };

@@ -6,7 +6,7 @@ export const settings: typeof english = {
   profile: 'Nama dan logo pondok',
   display: 'Tampilan',
   language: 'Bahasa',
-  deviceLanguage: 'Ikuti HP',
+  deviceLanguage: 'Otomatis',
   theme: 'Tema',
   themes: {
     system: 'Sistem',
@@ -29,14 +29,14 @@ export const settings: typeof english = {
     title: 'Buat ulang kunci kartu',
     explanation:
       'Lakukan hanya jika file cadangan jatuh ke tangan yang salah. Untuk satu kartu yang hilang, ganti kartunya di halaman santri.',
-    warningTitle: 'Semua kartu lama tidak berlaku lagi',
+    warningTitle: 'Semua kartu lama tidak akan berlaku',
     warningMessage: 'Semua santri perlu kartu baru. Saldo tidak berubah.',
     confirm: 'Buat ulang kunci',
     doneTitle: 'Kunci kartu sudah diganti',
     doneMessage:
       'Cetak kartu baru untuk semua santri. Lalu buat cadangan, karena cadangan lama masih berisi kunci lama.',
     printAll: 'Cetak semua kartu',
-    later: 'Nanti',
+    later: 'Nanti saja',
   },
   about: 'Tentang',
   version: 'Versi {{version}}',

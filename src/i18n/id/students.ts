@@ -17,7 +17,7 @@ export const students: typeof english = {
   balanceLeftMessage:
     'Saldo tetap tercatat, tetapi tidak bisa dipakai. Jika uangnya dikembalikan, catat sebagai koreksi.',
   detail: {
-    title: 'Detail santri',
+    title: 'Detail Santri',
     edit: 'Ubah santri',
     more: 'Tindakan lain',
     fewer: 'Tutup tindakan lain',
@@ -30,8 +30,8 @@ export const students: typeof english = {
     emptyMessage: 'Isi saldo agar santri ini bisa membayar dengan kartu.',
   },
   form: {
-    newTitle: 'Santri baru',
-    editTitle: 'Ubah santri',
+    newTitle: 'Santri Baru',
+    editTitle: 'Ubah Santri',
     studentNo: 'NIS',
     name: 'Nama santri',
     className: 'Kelas (opsional)',

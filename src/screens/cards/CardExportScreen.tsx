@@ -83,7 +83,8 @@ export function CardExportScreen({navigation, route}: RootScreenProps<'CardExpor
       <AppButton
         label={t(state.status === 'ready' ? 'common.done' : 'common.cancel')}
         variant="tinted"
-        onPress={navigation.goBack}
+        // Done also leaves the picker, where Cancel returns to it.
+        onPress={() => navigation.pop(state.status === 'ready' ? 2 : 1)}
       />
     </ButtonGroup>
   );

@@ -1,7 +1,7 @@
 import {useState, type ReactElement, type SetStateAction} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {AppButton} from '../../components/AppButton';
+import {DelayedButton} from '../../components/DelayedButton';
 import {ErrorBanner} from '../../components/ErrorBanner';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
@@ -61,7 +61,7 @@ export function CashPaymentScreen(): ReactElement {
     />
   );
   const confirmButton = (
-    <AppButton
+    <DelayedButton
       label={t('payment.confirm')}
       icon="checkmark-circle"
       variant="cash"

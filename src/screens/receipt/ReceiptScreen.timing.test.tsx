@@ -32,6 +32,7 @@ async function renderViewer() {
 
 it('renders no PDF when the next sale starts at once', async () => {
   const {platform} = await renderReceipt();
+  await advanceTime(400);
 
   await pressButton('New sale');
   expect(screen.queryByText('Payment received')).toBeNull();

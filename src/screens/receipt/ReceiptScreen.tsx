@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppButton} from '../../components/AppButton';
+import {DelayedButton} from '../../components/DelayedButton';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollBody} from '../../components/ScrollBody';
@@ -59,7 +60,7 @@ export function ReceiptScreen({navigation, route}: RootScreenProps<'Receipt'>): 
         onPress={share.run}
       />
       {!isReprint && (
-        <AppButton
+        <DelayedButton
           label={t('receipt.newSale')}
           icon="add"
           onPress={() => navigation.popTo('Tabs', {screen: 'Cashier'})}

@@ -112,3 +112,14 @@ it('switches the language before setup', async () => {
 
   expect(await screen.findByText('Pondok Anda')).toBeOnTheScreen();
 });
+
+it('does not ask for the password again directly after setup', async () => {
+  await renderApp({scenario: 'empty'});
+  await submitSchoolName();
+  await submitPasswords();
+  await pressFinish();
+
+  await pressButton(/^Add a product/);
+
+  expect(await screen.findByLabelText('Product name')).toBeOnTheScreen();
+});

@@ -19,7 +19,8 @@ import {
 export type DataState =
   | {status: 'loading'}
   | {status: 'empty'}
-  | {status: 'ready'; context: ServiceContext}
+  /** `isNewInstall` is set only directly after `initialize`. */
+  | {status: 'ready'; context: ServiceContext; isNewInstall?: boolean}
   | {status: 'error'; error: unknown};
 
 /** Owns the connection to the active data directory. Its methods do not use `this`. */
@@ -85,11 +86,12 @@ export function createDataStore(
     setState(nextState);
   }
 
-  async function switchToDirectory(directory: string): Promise<void> {
+  async function switchToDirectory(directory: string, isNewInstall = false): Promise<void> {
     // The rename is the commit point. It does not move the current directory, which stays open.
     await promoteDirectory(files, directory);
     await closeActiveDb();
-    setState(await loadState());
+    const nextState = await loadState();
+    setState(nextState.status === 'ready' ? {...nextState, isNewInstall} : nextState);
   }
 
   async function initializeStore(
@@ -105,7 +107,7 @@ export function createDataStore(
         await applyMigrations(db, CANTEEN_MIGRATIONS);
         await populate({db, dataDirectory, clock, crypto, files});
       });
-      await switchToDirectory(dataDirectory);
+      await switchToDirectory(dataDirectory, true);
     } catch (error) {
       await discardTemporaryPath(files, dataDirectory);
       throw error;

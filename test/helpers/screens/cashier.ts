@@ -34,7 +34,7 @@ export async function renderCashPayment(teaQty: number, platform = createTestPla
   const app = await renderCashier(seedCanteen, platform);
   await addProduct('Teh Botol', teaQty);
   await pressButton('Cash');
-  await screen.findByText('Cash Payment');
+  await screen.findByRole('button', {name: 'Confirm payment', disabled: false});
   return app;
 }
 

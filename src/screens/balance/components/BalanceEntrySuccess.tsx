@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AmountBanner} from '../../../components/AmountBanner';
-import {AppButton} from '../../../components/AppButton';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
+import {DelayedButton} from '../../../components/DelayedButton';
 import {DetailRow} from '../../../components/DetailRow';
 import {RowGroup} from '../../../components/RowGroup';
 import {Screen} from '../../../components/Screen';
@@ -20,9 +20,6 @@ import {useRootNavigation} from '../../../navigation/useRootNavigation';
 import {SPACING} from '../../../theme/metrics';
 import type {BalanceEntryKind} from './BalanceFormLayout';
 import {LandscapeColumns} from './LandscapeColumns';
-import {useHasElapsed} from '../useHasElapsed';
-
-const DOUBLE_TAP_MILLISECONDS = 400;
 
 interface BalanceEntrySuccessProps {
   kind: BalanceEntryKind;
@@ -39,8 +36,6 @@ export function BalanceEntrySuccess({
   const navigation = useRootNavigation();
   const {isPhoneLandscape} = useLayout();
   const {formatRupiah, formatSignedRupiah} = useFormatter();
-  // Done replaces Confirm. A double tap must not close the result unseen, which invites a repeat.
-  const canClose = useHasElapsed(DOUBLE_TAP_MILLISECONDS);
   const heading = t(`balance.${kind}.recorded`);
   useAnnouncement(`${heading}. ${t('balance.newBalance')} ${formatRupiah(entry.balanceAfter)}`);
 
@@ -48,9 +43,7 @@ export function BalanceEntrySuccess({
     <Screen
       contentWidth={isPhoneLandscape ? 'wide' : 'form'}
       header={<ScreenHeader title={t(`balance.${kind}.title`)} />}
-      footer={
-        <AppButton label={t('common.done')} isDisabled={!canClose} onPress={navigation.goBack} />
-      }>
+      footer={<DelayedButton label={t('common.done')} onPress={navigation.goBack} />}>
       <ScrollBody>
         <LandscapeColumns
           first={

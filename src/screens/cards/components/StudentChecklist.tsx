@@ -78,6 +78,8 @@ export function StudentChecklist({
 
   return (
     <RowList
+      // Remounts the list, so that a search shows its first match however far it was scrolled.
+      key={query === '' ? 'all' : 'search'}
       items={students}
       renderRow={renderRow}
       header={header}

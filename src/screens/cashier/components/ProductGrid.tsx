@@ -1,3 +1,4 @@
+import {useFocusEffect} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useCallback, useEffect, useMemo, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -62,7 +63,13 @@ export function ProductGrid({
   }, [listing, ranking]);
   const matches = useMemo(() => filterProducts(index, searchText), [index, searchText]);
 
-  useEffect(() => listRef.current?.scrollToOffset({offset: 0, animated: false}), [searchText]);
+  const scrollToTop = useCallback(
+    () => listRef.current?.scrollToOffset({offset: 0, animated: false}),
+    [],
+  );
+  useEffect(scrollToTop, [scrollToTop, searchText]);
+  // The next customer starts from the best sellers.
+  useFocusEffect(scrollToTop);
 
   const handlePress = useCallback(
     (product: Product) => {
