@@ -29,3 +29,8 @@ configure({asyncUtilTimeout: 30_000});
 
 // React records a stack trace for each element, and Jest's limit of 100 frames makes that slow.
 Error.stackTraceLimit = 10;
+
+// The test renderer has no native views, and the bottom sheet warns when it finds no view tag.
+beforeEach(() => {
+  jest.spyOn(require('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
+});
