@@ -48,6 +48,11 @@ textarea {
   text-rendering: geometricPrecision;
 }
 
+/* Text follows the system font size, and icons do not. */
+:is([dir='auto'], input):not([style*='Ionicons']) {
+  zoom: var(--font-scale);
+}
+
 /* A covered screen keeps its layout on a phone. Without one, its list would render every row. */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;

@@ -1,6 +1,7 @@
 import {createRoot} from 'react-dom/client';
 import {App} from '../../src/App';
 import {OPEN_PROFILE_METHOD, type ProfileDirectories} from '../protocol';
+import {applyFontScale} from './applyFontScale';
 import {createPreviewPlatform} from './createPreviewPlatform';
 import {clearFaults, injectFault} from './faults';
 import {options} from './options';
@@ -46,6 +47,7 @@ window.previewControls = {
 };
 
 document.body.classList.toggle('with-insets', options.hasInsets);
+applyFontScale(options.fontScale);
 if (!options.areControlsHidden) {
   showScannerControls();
 }

@@ -10,6 +10,7 @@ export const options = {
   isCameraDenied: parameters.get('camera') === 'denied',
   shareOutcome: parameters.get('share') === 'unknown' ? 'unknown' : 'completed',
   hasInsets: parameters.get('insets') === 'true',
+  fontScale: Number(parameters.get('fontScale') ?? 1),
   areControlsHidden: parameters.get('controls') === 'hidden',
   clockOffsetMilliseconds: Number(parameters.get('clockOffset')),
   faults: JSON.parse(parameters.get('faults') ?? '[]') as Fault[],

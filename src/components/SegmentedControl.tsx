@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {createStylesHook} from '../context/ThemeContext';
+import {createStylesHook, useThemeTokens} from '../context/ThemeContext';
 import {FIXED_COLORS} from '../theme/colors';
 import {RADII, SPACING, TOUCH_TARGET_SIZE} from '../theme/metrics';
 import {AppPressable} from './AppPressable';
@@ -21,12 +21,16 @@ export function SegmentedControl<Value>({
   isOnHeader = false,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const {colors, isDark} = useThemeTokens();
+  // In the dark theme a card is darker than the track, and would look unselected.
+  const thumbColor = isDark ? FIXED_COLORS.primaryFill : colors.card;
+  const selectedColor = isDark ? 'onFill' : 'primary';
   const unselectedColor = isOnHeader ? 'onFill' : 'neutral';
   return (
     <View role="radiogroup" style={[styles.track, isOnHeader && styles.headerTrack]}>
       {options.map(option => {
         const isSelected = option.value === value;
-        const color = isSelected ? 'primary' : unselectedColor;
+        const color = isSelected ? selectedColor : unselectedColor;
         return (
           <AppPressable
             key={option.label}
@@ -35,7 +39,11 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.segment}>
-            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+            <View
+              style={[
+                styles.thumb,
+                isSelected && [styles.selectedThumb, {backgroundColor: thumbColor}],
+              ]}>
               {option.icon && <Icon name={option.icon} size={18} color={color} />}
               <AppText variant="bodyStrong" color={color} align="center" style={styles.label}>
                 {option.label}
@@ -60,6 +68,6 @@ const useStyles = createStylesHook(colors => ({
     justifyContent: 'center',
     gap: SPACING.xs + 2,
   },
-  selectedThumb: {backgroundColor: colors.card, boxShadow: '0px 1px 3px rgba(15, 23, 42, 0.14)'},
+  selectedThumb: {boxShadow: '0px 1px 3px rgba(15, 23, 42, 0.14)'},
   label: {flexShrink: 1},
 }));

@@ -49,16 +49,16 @@ function SoldItems({items}: {items: SaleItem[]}): ReactElement {
       <RowGroup>
         {items.map(item => (
           // Not a ListRow, which would cut off a long name.
-          <View key={item.productId} accessible style={[styles.row, styles.item]}>
-            <View style={styles.flexible}>
-              <AppText variant="row">{item.productName}</AppText>
-              <AppText variant="caption" color="neutral">
+          <View key={item.productId} accessible style={styles.item}>
+            <AppText variant="row">{item.productName}</AppText>
+            <View style={styles.row}>
+              <AppText color="neutral" style={styles.flexible}>
                 {`${formatNumber(item.qty)} × ${formatRupiah(item.unitPrice)}`}
               </AppText>
+              <AppText variant="row" isTabular>
+                {formatRupiah(item.lineTotal)}
+              </AppText>
             </View>
-            <AppText variant="row" isTabular>
-              {formatRupiah(item.lineTotal)}
-            </AppText>
           </View>
         ))}
       </RowGroup>
@@ -106,6 +106,6 @@ export function TransactionDetailScreen({
 const styles = StyleSheet.create({
   summary: {gap: SPACING.xs},
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-  item: {paddingVertical: SPACING.md},
+  item: {paddingVertical: SPACING.md, gap: 2},
   flexible: {flex: 1},
 });

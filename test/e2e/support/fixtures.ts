@@ -37,17 +37,20 @@ interface Fixtures {
   allowProblem: (pattern: RegExp) => void;
   /** Whether the app has the safe-area insets of a status bar and a gesture bar. */
   hasInsets: boolean;
+  /** The system font size that the preview imitates. */
+  fontScale: number;
 }
 
 function createAppUrl(
   profileName: string,
   options: OpenAppOptions<unknown>,
-  hasInsets: boolean,
+  {hasInsets, fontScale}: Pick<Fixtures, 'hasInsets' | 'fontScale'>,
 ): string {
   const parameters = new URLSearchParams({
     profile: profileName,
     controls: 'hidden',
     insets: String(hasInsets),
+    fontScale: String(fontScale),
     clockOffset: String(Date.parse(options.time ?? TEST_TIMESTAMP) - Date.now()),
     camera: options.camera ?? 'granted',
     share: options.share ?? 'completed',
@@ -58,6 +61,7 @@ function createAppUrl(
 
 export const test = base.extend<Fixtures>({
   hasInsets: [false, {option: true}],
+  fontScale: [1, {option: true}],
 
   t: ({locale}, use) => use(createI18n(getDeviceLanguage(locale ?? '')).t),
 
@@ -75,7 +79,7 @@ export const test = base.extend<Fixtures>({
     {auto: true},
   ],
 
-  async openApp({context, page: firstPage, hasInsets}, use) {
+  async openApp({context, page: firstPage, hasInsets, fontScale}, use) {
     const unusedPages = [firstPage];
     await use(async <Seeded>(options: OpenAppOptions<Seeded> = {}) => {
       const {scenario = 'school', seed, alterFiles} = options;
@@ -84,7 +88,7 @@ export const test = base.extend<Fixtures>({
       await alterFiles?.(await withProfileData(profileName, async data => data.dataDirectory));
 
       const page = unusedPages.pop() ?? (await context.newPage());
-      await page.goto(createAppUrl(profileName, options, hasInsets));
+      await page.goto(createAppUrl(profileName, options, {hasInsets, fontScale}));
       await waitForLaunch(page);
       return new AppDriver(page, profileName, seeded);
     });

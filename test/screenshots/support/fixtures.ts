@@ -5,18 +5,16 @@ import {PROJECT_DIRECTORY} from '../../../dev/dataPaths';
 import {waitForStandIns} from '../../e2e/support/appDriver';
 import {expect, test as base} from '../../e2e/support/fixtures';
 import {findScreenProblems} from './findScreenProblems';
-import {scaleFonts} from './scaleFonts';
 
 const SETTLE_INTERVAL_MILLISECONDS = 200;
 /** A loading state can animate without end. */
 const MAX_ATTEMPT_COUNT = 6;
 
 /** Repeats until two screenshots are equal, which lets queries, images and animations finish. */
-async function takeSettledScreenshot(page: Page, fontScale: number): Promise<Buffer> {
+async function takeSettledScreenshot(page: Page): Promise<Buffer> {
   let previousImage: Buffer = Buffer.alloc(0);
   for (let attempt = 1; ; attempt++) {
     await waitForStandIns(page);
-    await page.evaluate(scaleFonts, fontScale);
     await page.waitForTimeout(SETTLE_INTERVAL_MILLISECONDS);
     const image = await page.screenshot();
     if (image.equals(previousImage) || attempt === MAX_ATTEMPT_COUNT) {
@@ -27,22 +25,18 @@ async function takeSettledScreenshot(page: Page, fontScale: number): Promise<Buf
 }
 
 interface Fixtures {
-  /** The system font size that the captures imitate. */
-  fontScale: number;
   /** Audits the screen and writes `screenshots/<variant>/<name>.png`. */
   capture: (name: string, targetPage?: Page) => Promise<void>;
 }
 
 export const test = base.extend<Fixtures>({
-  fontScale: [1, {option: true}],
-
-  async capture({page, fontScale}, use, testInfo) {
+  async capture({page}, use, testInfo) {
     const outputDirectory = join(PROJECT_DIRECTORY, 'screenshots', testInfo.project.name);
     await mkdir(outputDirectory, {recursive: true});
     await use(async (name, targetPage = page) => {
       await writeFile(
         join(outputDirectory, `${name}.png`),
-        await takeSettledScreenshot(targetPage, fontScale),
+        await takeSettledScreenshot(targetPage),
       );
       expect.soft(await targetPage.evaluate(findScreenProblems), name).toEqual([]);
     });
