@@ -23,6 +23,8 @@ const ROW_GAP = 1.2;
 
 export type CardHolder = Pick<Student, 'name' | 'studentNo' | 'className'>;
 
+type FieldLabels = Record<'studentNo' | 'className', string>;
+
 interface Field {
   label: string;
   value: TextBlock;
@@ -58,12 +60,12 @@ function measureField(label: string, value: string): number {
 }
 
 /** Puts the class beside the number or, when they do not fit in one row, below it. */
-function arrangeFields({studentNo, className}: CardHolder, t: TFunction): Field[] {
-  const numberField = createField(t('documents.card.studentNo'), studentNo);
+function arrangeFields({studentNo, className}: CardHolder, labels: FieldLabels): Field[] {
+  const numberField = createField(labels.studentNo, studentNo);
   if (className === null) {
     return [numberField];
   }
-  const classField = createField(t('documents.card.className'), className);
+  const classField = createField(labels.className, className);
   const offsetX = measureField(numberField.label, studentNo) + COLUMN_GAP;
   const offset =
     offsetX + measureField(classField.label, className) <= BODY_WIDTH
@@ -72,9 +74,14 @@ function arrangeFields({studentNo, className}: CardHolder, t: TFunction): Field[
   return [numberField, {...classField, ...offset}];
 }
 
-export function layOutCardBody(holder: CardHolder, t: TFunction): TextLine[] {
+/** A translation costs more than a card's layout, so a sheet translates once for all its cards. */
+export function translateFieldLabels(t: TFunction): FieldLabels {
+  return {studentNo: t('documents.card.studentNo'), className: t('documents.card.className')};
+}
+
+export function layOutLabeledCardBody(holder: CardHolder, labels: FieldLabels): TextLine[] {
   const name = fitText(holder.name, 4.4, {width: BODY_WIDTH, height: 14});
-  const fields = arrangeFields(holder, t);
+  const fields = arrangeFields(holder, labels);
   const fieldsHeight = Math.max(
     ...fields.map(field => field.offsetY + LABEL_HEIGHT + field.value.height),
   );
@@ -91,4 +98,8 @@ export function layOutCardBody(holder: CardHolder, t: TFunction): TextLine[] {
       ];
     }),
   ];
+}
+
+export function layOutCardBody(holder: CardHolder, t: TFunction): TextLine[] {
+  return layOutLabeledCardBody(holder, translateFieldLabels(t));
 }

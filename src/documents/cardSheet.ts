@@ -4,8 +4,9 @@ import {
   CARD_LOGO,
   CARD_LOGO_TILE,
   CARD_QR_CODE,
-  layOutCardBody,
   layOutCardHeader,
+  layOutLabeledCardBody,
+  translateFieldLabels,
   type CardHolder,
 } from './cardLayout';
 import {A4, buildPdfDocument, type DocumentContext, type PdfDocument} from './pdfDocument';
@@ -59,6 +60,7 @@ function renderCutMarks(cardCount: number): string {
 /** Returns the markup of one sheet with up to `CARDS_PER_PAGE` cards. */
 export function renderCardPage(cards: readonly PrintableCard[], context: DocumentContext): string {
   const header = renderHeader(context);
+  const labels = translateFieldLabels(context.t);
   // A guide for scissors, which cannot follow the marks in the margin.
   const outline = renderElement('rect', {
     ...CARD,
@@ -72,7 +74,7 @@ export function renderCardPage(cards: readonly PrintableCard[], context: Documen
       Math.floor(index / COLUMN_COUNT) * CARD.height,
       [
         header,
-        ...layOutCardBody(student, context.t).map(renderText),
+        ...layOutLabeledCardBody(student, labels).map(renderText),
         renderQrCode(payload, CARD_QR_CODE),
         outline,
       ],
