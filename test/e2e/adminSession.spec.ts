@@ -62,7 +62,7 @@ test('a card from before the key was regenerated is refused', async ({openApp, p
   await settings.confirmKeyRegeneration(DEMO_PASSWORD);
   await page.getByRole('button', {name: 'Later'}).click();
   await settings.pressRow('Lock now');
-  await cashier.open();
+  await cashier.openScreen();
   await cashier.addProduct('Teh Botol');
   await cashier.startBalancePayment();
   await app.scanCode(app.seeded);

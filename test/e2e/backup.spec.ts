@@ -50,7 +50,7 @@ test('acceptance 9: a restore removes the sale made after the backup', async ({
   const file = await backup.downloadBackup();
   expect(file.name).toMatch(/^canteen-backup-20270110-\d{4}\.zip$/);
   await sellForCash(page, t, 'Teh Botol');
-  await dashboard.open();
+  await dashboard.openScreen();
   await expect(dashboard.getTodaySales()).toHaveText('Rp8,000');
 
   await dashboard.openArea('backup');
@@ -76,7 +76,7 @@ test('acceptance 10: a backup with an altered byte is refused', async ({openApp,
   const tablesBefore = await app.readData(({db}) => readAllTables(db));
 
   const dashboard = new DashboardDriver(page, t);
-  await dashboard.open();
+  await dashboard.openScreen();
   await dashboard.openArea('backup');
   await backup.openRestore();
   await backup.chooseFile(path);
@@ -100,11 +100,11 @@ test('an old card pays on a new device after a restore', async ({openApp, t}) =>
   await newBackup.confirmRestore('withoutData');
 
   const cashier = new CashierDriver(newApp.page, t);
-  await cashier.open();
+  await cashier.openScreen();
   await cashier.addProduct('Teh Botol');
   await cashier.startBalancePayment();
   await newApp.scanCode(oldApp.seeded.card);
-  await new BalancePaymentDriver(newApp.page, t).charge(4_000);
+  await new BalancePaymentDriver(newApp.page, t).chargeBalance(4_000);
 
   await expect(new ReceiptDriver(newApp.page, t).getPaymentNotice()).toBeVisible();
   const student = await newApp.readData(({db}) => getStudent(db, oldApp.seeded.student.id));
@@ -114,14 +114,14 @@ test('an old card pays on a new device after a restore', async ({openApp, t}) =>
 test('a restore empties the cart', async ({openApp, page, t}) => {
   const app = await openApp({seed: seedCanteen});
   const cashier = new CashierDriver(page, t);
-  await cashier.open();
+  await cashier.openScreen();
   await cashier.addProduct('Teh Botol');
   await expect(cashier.getCartSummary()).toBeVisible();
-  await new DashboardDriver(page, t).open();
+  await new DashboardDriver(page, t).openScreen();
 
   await backUpAndRestore(app, t);
 
-  await cashier.open();
+  await cashier.openScreen();
   await expect(cashier.getTile('Teh Botol')).toBeVisible();
   await expect(cashier.getCartSummary()).toBeHidden();
 });

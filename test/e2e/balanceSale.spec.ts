@@ -14,7 +14,7 @@ async function seedCanteen(context: ServiceContext) {
 test('acceptance 5: an insufficient balance changes nothing', async ({openApp, page, t}) => {
   const app = await openApp({seed: seedCanteen});
   const cashier = new CashierDriver(page, t);
-  await cashier.open();
+  await cashier.openScreen();
   await cashier.addProduct('Teh Botol', 3);
   const tablesBefore = await app.readData(({db}) => readAllTables(db));
 
@@ -35,7 +35,7 @@ test('acceptance 6: a card of a second install is refused', async ({openApp, pag
   const secondInstall = await openApp({seed: seedCanteen});
   await secondInstall.page.close();
   const cashier = new CashierDriver(page, t);
-  await cashier.open();
+  await cashier.openScreen();
   await cashier.addProduct('Teh Botol');
   await cashier.startBalancePayment();
 

@@ -19,7 +19,7 @@ test('acceptance 3: a cash sale stops at the stock, gives change and makes a rec
   const payment = new CashPaymentDriver(page, t);
   const receipt = new ReceiptDriver(page, t);
 
-  await cashier.open();
+  await cashier.openScreen();
   await cashier.addProduct('Teh Botol');
   await cashier.openCart();
   for (let pressCount = 0; pressCount < 4; pressCount++) {
@@ -32,7 +32,7 @@ test('acceptance 3: a cash sale stops at the stock, gives change and makes a rec
   await cashier.startCashPayment();
   await payment.chooseQuickAmount(20_000);
   await expect(payment.getChange()).toContainText('Rp4,000');
-  await payment.confirm();
+  await payment.confirmPayment();
 
   await expect(receipt.getPreview()).toBeVisible();
   const pdf = await app.captureDownload(() => receipt.shareReceipt());

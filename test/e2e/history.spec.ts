@@ -9,7 +9,7 @@ import {expect, test} from './support/fixtures';
 test('filters by dates and payment method', async ({openApp, page, t}) => {
   const app = await openApp({seed: seedThreeDays});
   const history = new HistoryDriver(page, t);
-  await history.open();
+  await history.openScreen();
 
   await history.openPeriodSheet();
   await history.openDatePicker('firstDay');
@@ -31,7 +31,7 @@ test('loads older sales while scrolling', async ({openApp, page, t}) => {
     },
   });
   const history = new HistoryDriver(page, t);
-  await history.open();
+  await history.openScreen();
   await history.getSaleRow('20270110-0060').hover();
 
   await expect(async () => {
@@ -43,7 +43,7 @@ test('loads older sales while scrolling', async ({openApp, page, t}) => {
 test('reprints a receipt with the balance after that sale', async ({openApp, page, t}) => {
   const app = await openApp({seed: seedThreeDays, time: '2027-02-01T08:00:00+07:00'});
   const history = new HistoryDriver(page, t);
-  await history.open();
+  await history.openScreen();
   await history.searchReceipt('20270110-0002');
   await history.openSale('20270110-0002');
 

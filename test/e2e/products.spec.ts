@@ -22,7 +22,7 @@ test('acceptance 2: a new product with stock in 10 and out 6 is low on stock', a
   await dashboard.unlockArea('products');
   await products.openNewForm();
   await form.fillFields({name: 'Teh Botol', price: '4000'});
-  await form.save();
+  await form.saveForm();
   await form.skipFirstStock();
   await goBack(page, t);
 
@@ -47,15 +47,15 @@ test('acceptance 4: a sale keeps its price after the price changes', async ({ope
   const history = new HistoryDriver(page, t);
   await sellForCash(page, t, 'Teh Botol');
 
-  await dashboard.open();
+  await dashboard.openScreen();
   await dashboard.unlockArea('products');
   await products.openItem('Teh Botol');
   await form.fillFields({price: '5000'});
-  await form.save();
+  await form.saveForm();
   await expect(products.getRow('Teh Botol')).toContainText('Rp5,000');
   await goBack(page, t);
 
-  await history.open();
+  await history.openScreen();
   await history.openSale('20270110-0001');
   await expect(new TransactionDetailDriver(page, t).getItem('Teh Botol')).toContainText(
     '1 × Rp4,000',
@@ -79,7 +79,7 @@ test('several products are entered with their first stock without leaving the fo
   await expect(form.getField('name')).toHaveValue('');
   await expect(form.getField('name')).toBeFocused();
   await form.fillFields({name: 'Risol', price: '2000'});
-  await form.save();
+  await form.saveForm();
   await form.addFirstStock(25);
 
   await expect(products.getRow('Bakwan')).toContainText('40 in stock');

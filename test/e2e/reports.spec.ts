@@ -6,7 +6,7 @@ import {expect, test} from './support/fixtures';
 test('shares the daily report as a PDF', async ({openApp, page, t}) => {
   const app = await openApp({seed: seedThreeDays});
   const reports = new ReportsDriver(page, t);
-  await reports.open();
+  await reports.openScreen();
 
   const pdf = await app.captureDownload(() => reports.sharePdf());
 
@@ -20,7 +20,7 @@ test('shares the daily report as a PDF', async ({openApp, page, t}) => {
 test('shares the selected month as a PDF', async ({openApp, page, t}) => {
   const app = await openApp({seed: seedThreeDays});
   const reports = new ReportsDriver(page, t);
-  await reports.open();
+  await reports.openScreen();
   await reports.selectTab('monthly');
   await reports.showPreviousPeriod('monthly');
 
@@ -33,7 +33,7 @@ test('shares the selected month as a PDF', async ({openApp, page, t}) => {
 test('shows the value of a tapped bar', async ({openApp, page, t}) => {
   await openApp({seed: seedThreeDays});
   const reports = new ReportsDriver(page, t);
-  await reports.open();
+  await reports.openScreen();
 
   await reports.getChart('daily').click({position: {x: 4, y: 4}});
 
@@ -43,7 +43,7 @@ test('shows the value of a tapped bar', async ({openApp, page, t}) => {
 test('returns from a day to the same rows of its month', async ({openApp, page, t}) => {
   await openApp({scenario: 'demo'});
   const reports = new ReportsDriver(page, t);
-  await reports.open();
+  await reports.openScreen();
   await reports.selectTab('monthly');
   await reports.getDayRow(7).click();
   await expect(reports.getPeriodButton('daily')).toContainText('Thu, 7 Jan 2027');

@@ -28,12 +28,12 @@ test('an admin gets from the wizard to a first sale', async ({openApp, page, t})
   await new SetupWizardDriver(page, t).completeWizard('Pondok Darul Ulum', DEMO_PASSWORD);
   await page.getByRole('button', {name: 'Add a product'}).click();
   await productForm.fillFields({name: 'Teh Botol', price: '4.000'});
-  await productForm.save();
+  await productForm.saveForm();
   await productForm.addFirstStock(10);
-  await cashier.open();
+  await cashier.openScreen();
   await cashier.addProduct('Teh Botol');
   await cashier.startCashPayment();
-  await new CashPaymentDriver(page, t).confirm();
+  await new CashPaymentDriver(page, t).confirmPayment();
 
   await expect(new ReceiptDriver(page, t).getPaymentNotice()).toBeVisible();
 });

@@ -37,14 +37,14 @@ test('acceptance 7: a top-up of 20,000 and a purchase of 12,000 leave 8,000', as
   await topUp.closeResult();
   await goBack(page, t);
 
-  await cashier.open();
+  await cashier.openScreen();
   await cashier.addProduct('Teh Botol', 3);
   await cashier.startBalancePayment();
   await app.scanCode(app.seeded);
-  await new BalancePaymentDriver(page, t).charge(12_000);
+  await new BalancePaymentDriver(page, t).chargeBalance(12_000);
   await new ReceiptDriver(page, t).startNewSale();
 
-  await dashboard.open();
+  await dashboard.openScreen();
   await dashboard.openArea('students');
   await students.openItem('Ahmad Fauzi');
   await expect(detail.getLedgerRows('topup')).toContainText('+Rp20,000');
@@ -65,7 +65,7 @@ test('the cashier refuses a replaced card with "Card replaced"', async ({openApp
   await goBack(page, t);
   await goBack(page, t);
 
-  await cashier.open();
+  await cashier.openScreen();
   await cashier.addProduct('Teh Botol');
   await cashier.startBalancePayment();
   await app.scanCode(app.seeded);
@@ -86,7 +86,7 @@ test('the next student of a class is entered from the keyboard', async ({openApp
   await page.keyboard.press('Enter');
   await expect(form.getField('name')).toBeFocused();
   await page.keyboard.type('Dewi Lestari');
-  await form.save();
+  await form.saveForm();
 
   await expect(page.getByText('Class 7B · No. 0042')).toBeVisible();
 });

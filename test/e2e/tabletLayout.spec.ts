@@ -17,7 +17,7 @@ test('acceptance 12: on a tablet in landscape, the cart panel sits beside the gr
   await openApp({seed: context => createTestProduct(context, {stock: 10})});
   const cashier = new CashierDriver(page, t);
 
-  await cashier.open();
+  await cashier.openScreen();
   await cashier.addProduct('Teh Botol');
 
   await expect(cashier.getCartPanel()).toContainText('Teh Botol');

@@ -10,7 +10,7 @@ const LONG_NAME =
 test('cashier and cart', {tag: '@main'}, async ({openApp, page, t, capture}) => {
   await openApp({scenario: 'demo'});
   const cashier = new CashierDriver(page, t);
-  await cashier.open();
+  await cashier.openScreen();
   await cashier.getTile('Teh Botol').waitFor();
   await capture('cashier-start');
 
@@ -32,7 +32,7 @@ test('long names and large amounts', {tag: '@main'}, async ({openApp, page, t, c
       createTestProduct(context, {name: LONG_NAME, price: 10_000_000, stock: 100_000}),
   });
   const cashier = new CashierDriver(page, t);
-  await cashier.open();
+  await cashier.openScreen();
   for (const name of [
     'Cilok',
     'Es Teh',
@@ -43,10 +43,10 @@ test('long names and large amounts', {tag: '@main'}, async ({openApp, page, t, c
     'Pisang',
     'Permen',
   ]) {
-    await cashier.search(name);
+    await cashier.enterSearchText(name);
     await cashier.addProduct(name);
   }
-  await cashier.search('nasi');
+  await cashier.enterSearchText('nasi');
   await cashier.addProduct(LONG_NAME, 12);
   await capture('cashier-long');
 
@@ -59,7 +59,7 @@ test('long names and large amounts', {tag: '@main'}, async ({openApp, page, t, c
 test('refused additions', async ({openApp, page, t, capture}) => {
   await openApp({scenario: 'demo'});
   const cashier = new CashierDriver(page, t);
-  await cashier.open();
+  await cashier.openScreen();
   await cashier.addProduct('Donat', 5);
   await capture('cashier-refused-tile');
 
@@ -74,13 +74,13 @@ test('refused additions', async ({openApp, page, t, capture}) => {
 test('cleared cart and search without results', async ({openApp, page, t, capture}) => {
   await openApp({scenario: 'demo'});
   const cashier = new CashierDriver(page, t);
-  await cashier.open();
+  await cashier.openScreen();
   await cashier.addProduct('Donat');
   await cashier.openCart();
   await cashier.clearCart();
   await capture('cashier-cleared');
 
-  await cashier.search('martabak');
+  await cashier.enterSearchText('martabak');
   await capture('cashier-no-results');
 });
 
@@ -89,7 +89,7 @@ test('loading, failed and empty catalog', async ({openApp, page, t, capture}) =>
   await page.getByRole('tab', {name: t('common.tabs.cashier')}).waitFor();
   const rankingQuery = {method: 'sqlite.execute', argumentText: 'FROM DailyProductSales'};
   await app.injectFault({...rankingQuery, effect: 'hang'});
-  await new CashierDriver(page, t).open();
+  await new CashierDriver(page, t).openScreen();
   await capture('cashier-loading');
 
   await app.clearFaults();
@@ -98,7 +98,7 @@ test('loading, failed and empty catalog', async ({openApp, page, t, capture}) =>
 
   await page.getByRole('tab', {name: t('common.tabs.history')}).click();
   await app.injectFault({...rankingQuery, effect: 'reject', message: 'disk I/O error'});
-  await new CashierDriver(page, t).open();
+  await new CashierDriver(page, t).openScreen();
   await capture('cashier-error');
 });
 
@@ -115,9 +115,9 @@ test('cart after a refused sale', async ({openApp, page, t, capture}) => {
       effect: 'resolve',
       result,
     });
-    await new CashPaymentDriver(page, t).confirm();
+    await new CashPaymentDriver(page, t).confirmPayment();
   };
-  await cashier.open();
+  await cashier.openScreen();
   await cashier.addProduct('Teh Botol', 3);
 
   await payWithProductChanged({price: 5_000});
@@ -130,7 +130,7 @@ test('cart after a refused sale', async ({openApp, page, t, capture}) => {
 test('barcode scanner', {tag: '@main'}, async ({openApp, page, t, capture}) => {
   const app = await openApp({scenario: 'demo'});
   const cashier = new CashierDriver(page, t);
-  await cashier.open();
+  await cashier.openScreen();
   await cashier.openScanner();
   await capture('scanner');
 
@@ -144,7 +144,7 @@ test('barcode scanner', {tag: '@main'}, async ({openApp, page, t, capture}) => {
 test('barcode scanner without permission', async ({openApp, page, t, capture}) => {
   await openApp({camera: 'denied'});
   const cashier = new CashierDriver(page, t);
-  await cashier.open();
+  await cashier.openScreen();
   await cashier.openScanner();
   await capture('scanner-denied');
 });

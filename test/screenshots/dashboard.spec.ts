@@ -32,7 +32,7 @@ test('dashboard with hundreds of low products', async ({openApp, page, t, captur
 test('dashboard with an open admin session', async ({openApp, page, t, capture}) => {
   await openApp({scenario: 'demo'});
   const reports = new ReportsDriver(page, t);
-  await reports.open();
+  await reports.openScreen();
   await reports.goBack();
   await capture('dashboard-unlocked');
   await new DashboardDriver(page, t).lockSession();

@@ -11,7 +11,7 @@ const STATES = {
 for (const [name, options] of Object.entries(STATES)) {
   test(name, {tag: '@main'}, async ({openApp, page, t, capture}) => {
     await openApp(options);
-    await new HistoryDriver(page, t).open();
+    await new HistoryDriver(page, t).openScreen();
     await capture(name);
   });
 }
@@ -19,7 +19,7 @@ for (const [name, options] of Object.entries(STATES)) {
 test('history with large totals', {tag: '@main'}, async ({openApp, page, t, capture}) => {
   await openApp({seed: seedLargeTotals});
   const history = new HistoryDriver(page, t);
-  await history.open();
+  await history.openScreen();
   await capture('history-large-totals');
   await history.openSale('20270110-0002');
   await capture('transaction-large-totals');
@@ -28,7 +28,7 @@ test('history with large totals', {tag: '@main'}, async ({openApp, page, t, capt
 test('history filters', {tag: '@main'}, async ({openApp, page, t, capture}) => {
   const app = await openApp({seed: seedThreeDays});
   const history = new HistoryDriver(page, t);
-  await history.open();
+  await history.openScreen();
   await history.openPeriodSheet();
   await history.openDatePicker('firstDay');
   await app.pickDate('2026-12-28');
@@ -42,7 +42,7 @@ test('history filters', {tag: '@main'}, async ({openApp, page, t, capture}) => {
 test('history search and no results', async ({openApp, page, t, capture}) => {
   await openApp({seed: seedThreeDays});
   const history = new HistoryDriver(page, t);
-  await history.open();
+  await history.openScreen();
   await history.selectPreset('yesterday');
   await history.selectMethod('balance');
   await capture('history-no-match');
@@ -59,7 +59,7 @@ for (const [method, receiptNo] of [
   test(`transaction paid by ${method}`, {tag: '@main'}, async ({openApp, page, t, capture}) => {
     await openApp({seed: seedThreeDays});
     const history = new HistoryDriver(page, t);
-    await history.open();
+    await history.openScreen();
     await history.openSale(receiptNo);
     await capture(`transaction-${method}`);
   });
@@ -73,7 +73,7 @@ for (const [state, effect] of [
     await openApp({
       faults: [{method: 'sqlite.execute', argumentText: 'AS studentName', ...effect}],
     });
-    await new HistoryDriver(page, t).open();
+    await new HistoryDriver(page, t).openScreen();
     await capture(`history-${state}`);
   });
 
@@ -83,7 +83,7 @@ for (const [state, effect] of [
       faults: [{method: 'sqlite.execute', argumentText: 'FROM Sale WHERE id', ...effect}],
     });
     const history = new HistoryDriver(page, t);
-    await history.open();
+    await history.openScreen();
     await history.openSale('20270110-0001');
     await capture(`transaction-${state}`);
   });

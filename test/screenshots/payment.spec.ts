@@ -28,7 +28,7 @@ async function seedCards(context: ServiceContext) {
 
 async function fillCart(page: Page, t: TFunction) {
   const cashier = new CashierDriver(page, t);
-  await cashier.open();
+  await cashier.openScreen();
   await cashier.addProduct('Teh Botol', 4);
   return cashier;
 }
@@ -56,7 +56,7 @@ test('cash payment', {tag: '@main'}, async ({openApp, page, t, capture}) => {
     effect: 'reject',
     message: 'database or disk is full',
   });
-  await payment.confirm();
+  await payment.confirmPayment();
   await capture('cash-payment-disk-full');
 });
 
@@ -98,7 +98,7 @@ test('balance payment without the camera', async ({openApp, page, t, capture}) =
 test('balance check', async ({openApp, page, t, capture}) => {
   const app = await openApp({seed: seedCards});
   const cashier = new CashierDriver(page, t);
-  await cashier.open();
+  await cashier.openScreen();
   await cashier.openScanner();
   await app.scanCode(app.seeded.accepted);
   await capture('balance-check');

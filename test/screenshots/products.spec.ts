@@ -42,7 +42,7 @@ test('product search and stock states', async ({openApp, page, t, capture}) => {
   await products.selectFilter(t('products.lowStock'));
   await capture('stock-picker-low-stock');
 
-  await products.search('zzz');
+  await products.enterSearchText('zzz');
   await capture('products-no-results');
 
   await products.openItem('Donat');
@@ -63,11 +63,11 @@ test('product form states', async ({openApp, page, t, capture}) => {
   const form = new ProductFormDriver(page, t);
   await products.openNewForm();
   await form.fillFields({price: '12,5'});
-  await form.save();
+  await form.saveForm();
   await capture('product-invalid');
 
   await form.fillFields({name: 'Teh Kotak', price: '4500', barcode: '8990000000013'});
-  await form.save();
+  await form.saveForm();
   await capture('product-duplicate');
 
   await form.fillFields({barcode: ''});
@@ -77,7 +77,7 @@ test('product form states', async ({openApp, page, t, capture}) => {
     effect: 'reject',
     message: 'database or disk is full',
   });
-  await form.save();
+  await form.saveForm();
   await capture('product-save-failed');
 
   await goBack(page, t);
@@ -85,7 +85,7 @@ test('product form states', async ({openApp, page, t, capture}) => {
   await page.getByRole('button', {name: t('common.keepEditing')}).click();
 
   await app.clearFaults();
-  await form.save();
+  await form.saveForm();
   await capture('product-first-stock');
 
   await form.skipFirstStock();

@@ -15,9 +15,9 @@ import {test} from './support/fixtures';
 
 async function fillCart(page: Page, t: TFunction, productNames: string[]): Promise<CashierDriver> {
   const cashier = new CashierDriver(page, t);
-  await cashier.open();
+  await cashier.openScreen();
   for (const productName of productNames) {
-    await cashier.search(productName);
+    await cashier.enterSearchText(productName);
     await cashier.addProduct(productName);
   }
   return cashier;
@@ -28,7 +28,7 @@ async function sellForCash(page: Page, t: TFunction): Promise<void> {
   await cashier.startCashPayment();
   const payment = new CashPaymentDriver(page, t);
   await payment.typeAmount('20000');
-  await payment.confirm();
+  await payment.confirmPayment();
 }
 
 async function waitForPreview(page: Page, t: TFunction): Promise<void> {
@@ -65,7 +65,7 @@ test('balance receipt with long text', async ({openApp, page, t, capture}) => {
   const cashier = await fillCart(page, t, [productName]);
   await cashier.startBalancePayment();
   await app.scanCode(app.seeded);
-  await new BalancePaymentDriver(page, t).charge(12_000);
+  await new BalancePaymentDriver(page, t).chargeBalance(12_000);
 
   await waitForPreview(page, t);
   await capture('receipt-balance');
@@ -95,7 +95,7 @@ test('reprint of a long receipt', {tag: '@main'}, async ({openApp, page, t, capt
     },
   });
   const history = new HistoryDriver(page, t);
-  await history.open();
+  await history.openScreen();
   await history.openSale(app.seeded.receiptNo);
   await new TransactionDetailDriver(page, t).reprintReceipt();
 

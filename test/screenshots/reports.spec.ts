@@ -11,7 +11,7 @@ const STATES = {
 test('reports', {tag: '@main'}, async ({openApp, page, t, capture}) => {
   await openApp({scenario: 'demo'});
   const reports = new ReportsDriver(page, t);
-  await reports.open();
+  await reports.openScreen();
   await reports.showPreviousPeriod('daily');
   await capture('report-daily');
   await reports.scrollToTopProducts();
@@ -27,7 +27,7 @@ for (const [state, options] of Object.entries(STATES)) {
   test(`reports, ${state}`, {tag: '@main'}, async ({openApp, page, t, capture}) => {
     await openApp(options);
     const reports = new ReportsDriver(page, t);
-    await reports.open();
+    await reports.openScreen();
     await capture(`report-daily-${state}`);
     await reports.selectTab('monthly');
     await capture(`report-monthly-${state}`);
@@ -44,14 +44,14 @@ for (const [state, effect] of [
     await openApp({
       faults: [{method: 'sqlite.execute', argumentText: 'AS entryCount', ...effect}],
     });
-    await new ReportsDriver(page, t).open();
+    await new ReportsDriver(page, t).openScreen();
     await capture(`report-${state}`);
   });
 
   test(`report PDF ${state}`, async ({openApp, page, t, capture}) => {
     await openApp({seed: seedSingleSale, faults: [{method: 'pdf.renderPdf', ...effect}]});
     const reports = new ReportsDriver(page, t);
-    await reports.open();
+    await reports.openScreen();
     await reports.sharePdf();
     await capture(`report-share-${state}`);
   });

@@ -110,11 +110,11 @@ test('first student', async ({openApp, page, t, capture}) => {
   await capture('student-add-another');
 
   await form.fillFields({studentNo: '0041', name: 'Dewi Lestari'});
-  await form.save();
+  await form.saveForm();
   await capture('student-duplicate');
 
   await form.fillFields({studentNo: '0042'});
-  await form.save();
+  await form.saveForm();
   await capture('student-no-entries');
 
   await detail.expandActions();

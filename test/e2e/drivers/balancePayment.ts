@@ -3,7 +3,7 @@ import {ScreenDriver} from './screenDriver';
 /** Present a card with `app.scanCode`. */
 export class BalancePaymentDriver extends ScreenDriver {
   /** The Receipt screen opens afterwards. */
-  async charge(total: number): Promise<void> {
+  async chargeBalance(total: number): Promise<void> {
     await this.pressButton(this.t('payment.charge', {total}), {exact: true});
   }
 

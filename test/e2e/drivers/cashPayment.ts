@@ -13,7 +13,7 @@ export class CashPaymentDriver extends ScreenDriver {
   }
 
   /** The Receipt screen opens afterwards. */
-  async confirm(): Promise<void> {
+  async confirmPayment(): Promise<void> {
     await this.pressButton(this.t('payment.confirm'));
   }
 

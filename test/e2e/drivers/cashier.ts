@@ -2,7 +2,7 @@ import type {Locator} from '@playwright/test';
 import {ScreenDriver} from './screenDriver';
 
 export class CashierDriver extends ScreenDriver {
-  async open(): Promise<void> {
+  async openScreen(): Promise<void> {
     await this.openTab('cashier');
   }
 
@@ -13,7 +13,7 @@ export class CashierDriver extends ScreenDriver {
     }
   }
 
-  async search(text: string): Promise<void> {
+  async enterSearchText(text: string): Promise<void> {
     await this.fillSearchBox(this.t('cashier.search'), text);
   }
 

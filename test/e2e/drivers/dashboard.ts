@@ -6,7 +6,7 @@ import {ScreenDriver} from './screenDriver';
 type AreaKey = (typeof ADMIN_AREAS)[number]['key'];
 
 export class DashboardDriver extends ScreenDriver {
-  async open(): Promise<void> {
+  async openScreen(): Promise<void> {
     await this.openTab('dashboard');
   }
 

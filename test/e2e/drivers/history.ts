@@ -4,7 +4,7 @@ import type {PERIOD_PRESETS} from '../../../src/screens/history/period';
 import {ScreenDriver} from './screenDriver';
 
 export class HistoryDriver extends ScreenDriver {
-  async open(): Promise<void> {
+  async openScreen(): Promise<void> {
     await this.openTab('history');
   }
 

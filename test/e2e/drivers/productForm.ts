@@ -11,7 +11,7 @@ export class ProductFormDriver extends ScreenDriver {
   }
 
   /** A new product then asks for its first stock. */
-  async save(): Promise<void> {
+  async saveForm(): Promise<void> {
     await this.pressButton(this.t('common.save'), {exact: true});
   }
 

@@ -7,7 +7,7 @@ type ReportKind = 'daily' | 'monthly';
 
 export class ReportsDriver extends ScreenDriver {
   /** Starts on the Dashboard, with a locked session. */
-  async open(): Promise<void> {
+  async openScreen(): Promise<void> {
     await new DashboardDriver(this.page, this.t).unlockArea('reports');
     await this.page.getByRole('heading', {name: this.t('reports.title')}).waitFor();
   }

@@ -14,7 +14,7 @@ export class SearchListDriver extends ScreenDriver {
     super(page, t);
   }
 
-  async search(text: string): Promise<void> {
+  async enterSearchText(text: string): Promise<void> {
     await this.fillSearchBox(this.t(`${this.area}.searchPlaceholder`), text);
   }
 
@@ -31,7 +31,7 @@ export class SearchListDriver extends ScreenDriver {
   }
 
   async openItem(name: string): Promise<void> {
-    await this.search(name);
+    await this.enterSearchText(name);
     await this.getRow(name).first().click();
   }
 

@@ -7,9 +7,9 @@ import {ReceiptDriver} from './receipt';
 /** Sells one unit for the exact amount, and ends on the Cashier. */
 export async function sellForCash(page: Page, t: TFunction, productName: string): Promise<void> {
   const cashier = new CashierDriver(page, t);
-  await cashier.open();
+  await cashier.openScreen();
   await cashier.addProduct(productName);
   await cashier.startCashPayment();
-  await new CashPaymentDriver(page, t).confirm();
+  await new CashPaymentDriver(page, t).confirmPayment();
   await new ReceiptDriver(page, t).startNewSale();
 }

@@ -15,7 +15,7 @@ export class StudentFormDriver extends ScreenDriver {
   }
 
   /** A new student's detail opens next. */
-  async save(): Promise<void> {
+  async saveForm(): Promise<void> {
     await this.pressButton(this.t('common.save'), {exact: true});
   }
 
