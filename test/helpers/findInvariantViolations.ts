@@ -38,6 +38,10 @@ const VIOLATION_QUERIES: Record<string, string> = {
        count(*), sum(total)
      FROM Sale GROUP BY 1, 2, 3`,
   ),
+  'MonthlySales equals a recomputation': selectSymmetricDifference(
+    'SELECT month, method, saleCount, turnover FROM MonthlySales',
+    'SELECT substr(createdAt, 1, 7), method, count(*), sum(total) FROM Sale GROUP BY 1, 2',
+  ),
   'DailyProductSales equals a recomputation': selectSymmetricDifference(
     'SELECT day, productId, unitCount, turnover FROM DailyProductSales',
     `SELECT substr(createdAt, 1, 10), productId, sum(qty), sum(lineTotal)
