@@ -59,6 +59,11 @@ textarea {
   visibility: hidden;
 }
 
+/* A browser can scroll hidden overflow, which displaces the cart sheet while it opens. */
+[aria-modal] [style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
 /* A page cannot set env(safe-area-inset-*), so this overrides the element that measures them. */
 .with-insets [style*='safe-area-inset-top'] {
   padding: 24px 0 16px !important;

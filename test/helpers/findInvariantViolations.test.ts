@@ -10,6 +10,7 @@ it.each([
   ['DELETE FROM StockMovement', 'each sale item has its stock movement'],
   ['DELETE FROM BalanceEntry', 'each balance sale has its purchase entry'],
   ['UPDATE HourlySales SET hour = 0', 'HourlySales equals'],
+  ['UPDATE MonthlySales SET turnover = 1', 'MonthlySales equals'],
   ['DELETE FROM DailyProductSales', 'DailyProductSales equals'],
   ['UPDATE DailyBalanceTotals SET amount = 1', 'DailyBalanceTotals equals'],
   ['UPDATE ChangeCounter SET topUpCount = 0', 'ChangeCounter equals'],

@@ -84,8 +84,6 @@ function OpenCartSheet(): ReactElement {
         accessibilityRole={null}
         accessibilityLabel={null}
         enablePanDownToClose
-        // Only the header drags the sheet, so a quick tap on a line cannot interrupt its opening.
-        enableContentPanningGesture={false}
         animationConfigs={ANIMATION_CONFIG}
         maxDynamicContentSize={height - insets.top - SPACING.xl}
         backdropComponent={SheetBackdrop}
