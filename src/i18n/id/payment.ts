@@ -2,7 +2,7 @@ import type {payment as english} from '../en/payment';
 
 export const payment: typeof english = {
   cashTitle: 'Bayar Tunai',
-  received: 'Uang diterima',
+  received: 'Diterima',
   change: 'Kembalian',
   shortBy: 'Kurang',
   exactAmount: 'Uang Pas',

@@ -19,10 +19,11 @@ export function useCashierLayout(): CashierLayout {
   const phoneKind = isPhoneLandscape ? 'phoneLandscape' : 'phone';
   const deviceKind = isTablet ? 'tablet' : phoneKind;
   const panelWidth = isTablet || isWide ? PANEL_WIDTHS[isTablet && isWide ? 'wide' : 'narrow'] : 0;
-  const minTileWidth = MIN_TILE_WIDTHS[deviceKind] * Math.max(1, fontScale);
+  const tileScale = Math.max(1, fontScale);
+  const minTileWidth = MIN_TILE_WIDTHS[deviceKind] * tileScale;
   return {
     panelWidth,
     columnCount: Math.max(MIN_COLUMN_COUNT, Math.floor((width - panelWidth) / minTileWidth)),
-    imageHeight: IMAGE_HEIGHTS[deviceKind],
+    imageHeight: IMAGE_HEIGHTS[deviceKind] * tileScale,
   };
 }
