@@ -11,6 +11,8 @@ const UNCOMPILED_PACKAGE_PREFIXES = [
 
 module.exports = {
   testTimeout: 120_000,
+  // Each screen test file leaves a copy of React Native in its worker's heap.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',
