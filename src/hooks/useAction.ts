@@ -2,7 +2,10 @@ import {useContext, useEffect, useRef, useState} from 'react';
 import {CoverContext} from '../context/CoverContext';
 
 export interface Action<Args extends unknown[]> {
-  /** Ignored while an earlier run is in progress. Never throws: a failure becomes `error`. */
+  /**
+   * Ignored while an earlier run is in progress or the password prompt covers the screen. Never
+   * throws: a failure becomes `error`.
+   */
   run: (...args: Args) => void;
   isPending: boolean;
   /** The failure of the last run, or null. */

@@ -19,7 +19,7 @@ import {
 export type DataState =
   | {status: 'loading'}
   | {status: 'empty'}
-  /** `isNewInstall` is set only directly after `initialize`. */
+  /** `isNewInstall` is true only directly after `initialize`. */
   | {status: 'ready'; context: ServiceContext; isNewInstall?: boolean}
   | {status: 'error'; error: unknown};
 
